@@ -6,7 +6,7 @@ import type { Layer } from './geometry';
 export const useSvgId = () => `art${useId().replace(/[^a-zA-Z0-9]/g, '')}`;
 
 export function Layers({ layers }: { layers: Layer[] }) {
-  return layers.map(({ d, fill, opacity }, index) => (
-    <Path key={index} d={d} fill={fill} fillOpacity={opacity} />
+  return layers.map(({ d, fill, opacity, edge }, index) => (
+    <Path key={index} d={d} fill={fill} fillOpacity={opacity} strokeLinejoin="round" {...edge} />
   ));
 }

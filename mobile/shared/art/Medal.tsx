@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 import { composeMedal, MEDAL_SIDE, metalOf, NAME_BOX, nameSize } from './composeMedal';
 import { Layers, useSvgId } from './Layers';
-import { METALS } from './palette';
+import { METALS, mix } from './palette';
 
 interface Props {
   cityId: string;
@@ -50,7 +50,7 @@ export const Medal = memo(function Medal({ cityId, scene, name, size, locked = f
         <Defs>
           {gradient(`${id}rim`, [highlight, bright, base, bright, deep])}
           {gradient(`${id}bevel`, [engraving, deep, base, highlight])}
-          {gradient(`${id}field`, [deep, base, base, bright])}
+          {gradient(`${id}field`, [deep, mix(deep, base, 0.55), base, bright])}
           {gradient(`${id}sheen`, Array<string>(7).fill(highlight), [0, 0.05, 0.32, 0, 0, 0.14, 0])}
         </Defs>
         {round(99.5, deep)}

@@ -42,10 +42,10 @@ export function composeMedal(
 ): Layer[] {
   const motif = DRAWINGS[motifName];
   const silhouette = silhouetteOf(motif);
-  const base = hasName ? 128 : 144;
+  const base = hasName ? 128 : 140;
   // The largest size at which every corner stays inside the ring of beads.
   const fits = (scale: number) =>
-    silhouette.every((ring) => ring.every(([x, y]) => Math.hypot(x * scale, base - y * scale - CENTRE) < 73));
+    silhouette.every((ring) => ring.every(([x, y]) => Math.hypot(x * scale, base - y * scale - CENTRE) < 75));
   let scale = 1.2;
   while (!fits(scale)) scale -= 0.03;
   const strike = (shape: Shape, offset = 0) => place(shape, CENTRE + offset, base + offset, scale);
@@ -58,7 +58,7 @@ export function composeMedal(
     layer(BEADS, metal.highlight, 0.85),
     layer(strike(relief, 1.7), metal.engraving, 0.7),
     layer(strike(relief, -0.8), metal.highlight),
-    layer(strike(relief), metal.bright),
+    layer(strike(relief), mix(metal.bright, metal.highlight, 0.4)),
     layer(strike(motif.roof), mix(metal.base, metal.deep, 0.35)),
     layer(strike(motif.trim), metal.highlight),
     layer(strike(shadeOf(motif)), metal.deep, 0.28),

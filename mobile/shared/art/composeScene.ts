@@ -12,6 +12,8 @@ import { CANVAS, SHORE } from './stage';
 import { drawTerrain } from './terrain';
 import { drawStreet, type Street } from './town';
 
+const greenMountain: Motif = { ...DRAWINGS.mountain, paints: ['leafLit', 'leaf', 'meadow'] };
+
 const SITES = {
   town: { base: SHORE, scale: 1.74 },
   street: { base: SHORE, scale: 1.6 },
@@ -22,12 +24,16 @@ const SITES = {
 
 function paintMotif(motif: Motif, light: Lighting, stand: (shape: Shape) => Shape): Layer[] {
   // Monuments are floodlit, so they take little of the evening's colour.
-  const lit = (paint: Paint) => litBy(light, paint, 0.3);
+  const lit = (paint: Paint) => litBy(light, paint, 0.15);
   const [wall, roof, trim] = motif.paints;
   const surroundings = motif.surroundings ?? [];
   // A stone bridge carries on in stone.
   const [moreWall, moreRoof] = motif.site === 'span' ? [surroundings, []] : [[], surroundings];
+  // A fine edge keeps pale stone from melting into a pale sky, and dark roofs into the night.
+  const stroke = light.lampsLit ? light.orb : light.shadow;
+  const edge = { stroke, strokeWidth: 1.5, strokeOpacity: light.lampsLit ? 0.35 : 0.5 };
   return [
+    { ...layer(stand(join(silhouetteOf(motif), moreWall)), lit(wall)), edge },
     layer(stand(join(motif.wall, moreWall)), lit(wall)),
     layer(stand(join(motif.roof, moreRoof)), lit(roof)),
     layer(stand(motif.trim), lit(trim)),
@@ -83,7 +89,8 @@ export function composeScene(cityId: string, scene: Scene): Layer[] {
   const random = seededRandom(cityId);
   const light = LIGHTING[scene.light];
   const style = SKYLINE_STYLES[scene.skyline];
-  const motif = DRAWINGS[scene.motif];
+  const motif =
+    scene.motif === 'mountain' && scene.terrain !== 'snowpeaks' ? greenMountain : DRAWINGS[scene.motif];
   const site = SITES[motif.site ?? 'town'];
   const isWet = scene.water !== 'none' || motif.site === 'span' || motif.site === 'water';
 
@@ -96,18 +103,20 @@ export function composeScene(cityId: string, scene: Scene): Layer[] {
   // Houses step down towards the monument, so that it stands clear.
   const rise = (x: number) => Math.min(1.25, 0.5 + Math.abs(x - focusX) / 220);
   const street = drawStreet(style, { base: SHORE, scale: 1.05, rise, maxFloors: 10 }, random);
-  const { bank, plantings } = drawBanks(light, sunSide === 1 ? -1 : 1, random);
+  const banks = drawBanks(sunSide === 1 ? -1 : 1, random);
+  const monument = paintMotif(motif, light, stand);
+  const isBehindTown = scene.motif === 'mountain';
 
   return [
     ...drawSky(scene.light, orbX, random),
     ...drawTerrain(scene.terrain, light, CANVAS.width - orbX, random),
     ...paintFarTown(style, light, scene.terrain === 'hills', random),
+    ...(isBehindTown ? monument : []),
     ...paintStreet(street, style, light),
     ...(isWet
       ? drawWater(scene.water, light, join(silhouette, ...street.walls, street.roofs), orbX, random)
       : drawGround(scene, light, focusX)),
-    ...paintMotif(motif, light, stand),
-    bank,
-    ...drawFlora(scene.flora, light, plantings),
+    ...(isBehindTown ? [] : monument),
+    ...drawFlora(scene.flora, light, banks),
   ].filter(({ d }) => d !== '');
 }

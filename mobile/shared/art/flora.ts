@@ -1,6 +1,6 @@
 import type { Scene } from '@city-stories/contract';
 import { layer, place, type Layer, type Shape } from './geometry';
-import { litBy, mix, PAINT, type Lighting } from './palette';
+import { litBy, mix, type Lighting } from './palette';
 import { disc, join, leaf, line, outline, spire, stack, symmetric, taper } from './shapes';
 
 /** A plant about 100 high. */
@@ -72,13 +72,18 @@ const PLANTS: Record<Exclude<Scene['flora'], 'none'>, Plant> = {
   },
 };
 
-export function drawFlora(flora: Scene['flora'], light: Lighting, plantings: Planting[]): Layer[] {
-  if (flora === 'none') return [];
+export function drawFlora(
+  flora: Scene['flora'],
+  light: Lighting,
+  { banks, plantings }: { banks: Shape; plantings: Planting[] },
+): Layer[] {
+  const earth = mix(litBy(light, 'leaf'), light.shadow, 0.55);
+  if (flora === 'none') return [layer(banks, earth)];
   const grove = (part: keyof Plant) =>
     join(...plantings.map(({ x, y, scale }) => place(PLANTS[flora][part], x, y, scale)));
   const isPink = flora === 'blossom';
   return [
-    layer(grove('wood'), mix(PAINT.wood, light.shadow, 0.6)),
+    layer(join(banks, grove('wood')), earth),
     layer(grove('leaves'), litBy(light, isPink ? 'blossom' : 'leaf')),
     layer(grove('lit'), litBy(light, isPink ? 'blossomLit' : 'leafLit')),
   ];

@@ -30,7 +30,7 @@ export function drawWater(
   );
   const ripple = (x: number, y: number, length: number) =>
     outline(`${x - length} ${y}, ${x} ${y - 1}, ${x + length} ${y}, ${x} ${y + 1}`);
-  const swell = stack(water === 'lake' ? 16 : 36, () =>
+  const swell = stack(water === 'lake' ? 10 : 24, () =>
     ripple(random.between(0, CANVAS.width), SHORE + random.between(6, DEPTH), random.between(14, 44)),
   );
   const glitter = stack(11, (i) =>
@@ -44,8 +44,7 @@ export function drawWater(
       : [];
   return [
     layer(FLOOR, light.water),
-    layer(reflection, light.lampsLit ? light.orb : light.sky[2], light.lampsLit ? 0.2 : 0.32),
-    layer(swell, mix(light.water, light.sky[1], 0.14)),
+    layer(join(reflection, swell), light.sky[2], 0.28),
     layer(join(glitter, boats, box(CENTRE, SHORE - 1, CANVAS.width, 3)), mix(light.orb, light.water, 0.22)),
   ];
 }
@@ -74,11 +73,7 @@ export function drawGround(scene: Scene, light: Lighting, focusX: number): Layer
 }
 
 /** The near banks, which frame the view, and the places where trees stand. */
-export function drawBanks(
-  light: Lighting,
-  tallSide: 1 | -1,
-  random: Random,
-): { bank: Layer; plantings: Planting[] } {
+export function drawBanks(tallSide: 1 | -1, random: Random): { banks: Shape; plantings: Planting[] } {
   const banks = place(pair(outline('200 0, 200 46, 150 50 120 22, 100 4 60 0')), CENTRE, CANVAS.height);
   const near = (offset: number, y: number, scale: number) => ({
     x: CENTRE + tallSide * offset,
@@ -86,13 +81,13 @@ export function drawBanks(
     scale: scale * random.between(0.9, 1.1),
   });
   return {
-    bank: layer(banks, mix(litBy(light, 'leaf'), light.shadow, 0.45)),
+    banks,
     plantings: [
-      near(174, 304, 1.5),
+      near(168, 304, 1.5),
       near(138, 316, 0.95),
-      near(-178, 302, 0.9),
+      near(-166, 302, 0.9),
       ...times(4, (i) => ({
-        x: CENTRE + (i % 2 ? 1 : -1) * random.between(62, 140),
+        x: CENTRE + (i % 2 ? 1 : -1) * random.between(122, 165),
         y: SHORE,
         scale: random.between(0.24, 0.36),
       })),

@@ -73,6 +73,7 @@ export interface Layer {
   d: string;
   fill: string;
   opacity: number;
+  edge?: { stroke: string; strokeWidth: number; strokeOpacity: number };
 }
 
 export const layer = (shape: Shape, fill: string, opacity = 1): Layer => ({

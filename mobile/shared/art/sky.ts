@@ -38,9 +38,9 @@ export function drawSky(time: Scene['light'], orbX: number, random: Random): Lay
         stack(3, (i) => place(BIRD, otherSide + i * 15 - 15, random.between(70, 96), random.between(0.6, 1))),
         mix(light.shadow, light.distance, 0.3),
       );
+  const halo = { stroke: light.orb, strokeWidth: radius * 1.3, strokeOpacity: time === 'night' ? 0.08 : 0.2 };
   return [
-    layer(disc(orbX, y, radius * 1.7), light.orb, time === 'night' ? 0.08 : 0.2),
-    layer(disc(orbX, y, radius), light.orb),
+    { ...layer(disc(orbX, y, radius), light.orb), edge: halo },
     layer(clouds, light.cloud, 0.75),
     specks,
   ];

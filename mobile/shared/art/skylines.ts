@@ -20,8 +20,14 @@ import {
   type Part,
 } from './shapes';
 
+interface Top {
+  wall?: Shape;
+  roof?: Shape;
+  windows?: Shape;
+}
+
 /** What tops a house of this width and height. */
-type Crown = (
+type Crown = (width: number, height: number, random: Random) => Top;
   width: number,
   height: number,
   random: Random,
@@ -66,7 +72,7 @@ export const SKYLINE_STYLES: Record<Scene['skyline'], Skyline> = {
   towers: {
     walls: ['glass', 'mist', 'slate'], roof: 'stone', widths: [18, 28], heights: [38, 92], glazing: 0.85,
     window: (x, y, w) => box(x, y, w + 1.6, 3),
-    crown: (w, h, random) => random.pick([
+    crown: (w, h, random) => random.pick<Top>([
       { wall: join(box(0, h - 1, w * 0.66, 8), box(0, h, w * 0.3, 13), box(0, h, 1, 24)) },
       { roof: box(0, h, w, 1.6) },
       { roof: spire(0, h, w, 11) },
@@ -75,7 +81,7 @@ export const SKYLINE_STYLES: Record<Scene['skyline'], Skyline> = {
   },
   medina: {
     walls: ['clay', 'rose', 'sand'], roof: 'copper', widths: [22, 36], heights: [18, 38], window: arch, glazing: 0.45,
-    crown: (w, h, random) => random.pick([
+    crown: (w, h, random) => random.pick<Top>([
       { wall: battlements(0, h, w, 6) },
       { wall: battlements(0, h, w, 7) },
       { wall: box(w / 5, h - 1, w / 2.4, 8) },
@@ -84,7 +90,7 @@ export const SKYLINE_STYLES: Record<Scene['skyline'], Skyline> = {
   },
   domes: {
     walls: ['stone', 'sand', 'rose'], roof: 'copper', widths: [22, 34], heights: [18, 34], window: lancet, glazing: 0.7,
-    crown: (w, h, random) => random.pick([
+    crown: (w, h, random) => random.pick<Top>([
       { roof: join(dome(0, h, w * 0.75, w * 0.42), spire(0, h, 2.4, w * 0.7)) },
       { roof: onion(0, h, w * 0.6, w * 0.6) },
       { wall: box(0, h - 1, 4.4, 25), roof: join(spire(0, h + 24, 5, 11), box(0, h + 16, 7, 1.6)) },
@@ -117,7 +123,7 @@ export const SKYLINE_STYLES: Record<Scene['skyline'], Skyline> = {
   },
   whitewashed: {
     walls: ['white', 'white', 'stone'], roof: 'blue', widths: [19, 30], heights: [16, 36], window: arch, glazing: 0.55,
-    crown: (w, h, random) => random.pick([
+    crown: (w, h, random) => random.pick<Top>([
       { roof: join(dome(0, h, w * 0.7, w * 0.4), box(0, h, 1, w * 0.6)) },
       { wall: dome(0, h - 0.5, w, 7) },
       { wall: box(-w / 4, h - 1, w / 2, 7) },

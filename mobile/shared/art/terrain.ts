@@ -30,7 +30,7 @@ const FORMS = {
   },
   cone: {
     body: outline('-170 0, -60 36 -13 100, -3 97, 12 100, 60 36 170 0'),
-    face: outline('-13 100, -3 97, 12 100, 34 74, 20 79, 14 68, 4 79, -6 67, -14 79, -35 73'),
+    face: outline('-170 0, -60 36 -13 100, -3 97, -14 72, -10 62, -34 34, -40 0'),
   },
   dune: {
     body: outline('-170 0, -60 24 0 66, 70 50 170 0'),
@@ -85,7 +85,7 @@ export function drawTerrain(
     light.sky[2],
     0.22,
   );
-  const isSnowy = terrain === 'snowpeaks' || terrain === 'volcano';
+  const isSnowy = terrain === 'snowpeaks';
   return [
     layer(range(form.body), far),
     layer(
