@@ -28,10 +28,6 @@ interface Top {
 
 /** What tops a house of this width and height. */
 type Crown = (width: number, height: number, random: Random) => Top;
-  width: number,
-  height: number,
-  random: Random,
-) => { wall?: Shape; roof?: Shape; windows?: Shape };
 
 export interface Skyline {
   walls: readonly [Paint, Paint, Paint];
