@@ -10,7 +10,7 @@ export const mapPoints = (shape: Shape, move: (point: Point) => Point): Shape =>
 
 /** Things are drawn standing on their origin with y up. This stands one on the canvas, where y is down. */
 export const place = (shape: Shape, x: number, y: number, scale = 1): Shape =>
-  mapPoints(shape, ([px, py]) => [x + px * scale, y - py * scale]);
+  mapPoints(shape, (point) => [x + point[0] * scale, y - point[1] * scale]);
 
 const CURVE_STEPS = 8;
 
@@ -57,16 +57,31 @@ export function beyond(shape: Shape, axis: 0 | 1, limit: number): Shape {
 
 const round = (value: number) => Math.round(value * 10) / 10;
 
-/** Winds every ring the same way, because opposite rings would cancel where they overlap. */
+/** Twice the area of a triangle. Its sign tells which way the three points turn. */
+const turn = (a: Point, b: Point, c: Point) => (b[0] - a[0]) * (c[1] - a[1]) - (c[0] - a[0]) * (b[1] - a[1]);
+const UNSEEN_TURN = 0.5;
+
+/**
+ * Winds every ring the same way, because opposite rings would cancel where they overlap.
+ * Points too slight to see are dropped, since a grid parses these paths as it scrolls.
+ */
 export function toPath(shape: Shape): string {
-  let path = '';
+  const rings: string[] = [];
   for (const ring of shape) {
+    const first = ring[0];
+    if (!first) continue;
+    const kept = [`${round(first[0])} ${round(first[1])}`];
+    let last = first;
     let area = 0;
-    eachEdge(ring, (from, to) => (area += from[0] * to[1] - to[0] * from[1]));
-    const wound = area < 0 ? [...ring].reverse() : ring;
-    path += `M${wound.map(([x, y]) => `${round(x)} ${round(y)}`).join(' ')}Z`;
+    ring.forEach((point, index) => {
+      if (index === 0 || Math.abs(turn(last, point, ring[index + 1] ?? first)) < UNSEEN_TURN) return;
+      area += turn(first, last, point);
+      kept.push(`${round(point[0])} ${round(point[1])}`);
+      last = point;
+    });
+    if (kept.length > 2) rings.push(`M${(area < 0 ? kept.reverse() : kept).join(' ')}Z`);
   }
-  return path;
+  return rings.join('');
 }
 
 export interface Layer {
