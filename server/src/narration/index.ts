@@ -1,19 +1,24 @@
+import { narrationRoutes } from './http/routes';
+import { urlEpoch } from './http/signedUrls';
+import { Narrator } from './narrator';
+import { estimateDurationSec } from './render/pacing';
 import type { Narration, NarrationOptions } from './types';
+import { VOICE_IDS as KNOWN_VOICE_IDS } from './voices/voices';
 
 export type * from './types';
-export const VOICE_IDS: readonly string[] = ['standard', 'amber', 'harbour', 'lantern', 'meadow', 'velvet'];
+export { fetchVoiceModels } from './voices/fetchModels';
+export const VOICE_IDS: readonly string[] = KNOWN_VOICE_IDS;
 
-// Until the engine lands, this is a server with no voice model.
-export async function fetchVoiceModels(_modelDir: string): Promise<void> {}
-
-export async function createNarration(_options: NarrationOptions): Promise<Narration> {
+export async function createNarration(options: NarrationOptions): Promise<Narration> {
+  const narrator = await Narrator.start(options);
+  const { audioUrls, renderAhead, renderAll, close } = narrator;
   return {
-    routes: async () => {},
-    audioUrls: () => ({}),
-    urlEpoch: () => 0,
-    estimateDurationSec: ({ body }) => Math.round(body.length / 15),
-    renderAhead() {},
-    async renderAll() {},
-    async close() {},
+    routes: narrationRoutes(narrator),
+    audioUrls,
+    urlEpoch,
+    estimateDurationSec,
+    renderAhead,
+    renderAll,
+    close,
   };
 }
