@@ -7,9 +7,6 @@ import type { EngineSettings, PhraseOrder, StepReply, StepRequest } from './prot
 /** A step takes well under a second, or some seconds when it loads a model. */
 const HUNG_AFTER_MS = 120_000;
 
-/** Keeps freed tensors in the heap: having the kernel map them afresh for each operator costs time. */
-const ALLOCATOR = { MALLOC_MMAP_THRESHOLD_: `${32 << 20}`, MALLOC_TRIM_THRESHOLD_: `${256 << 20}` };
-
 /** The process that held a task is gone. The task can be started again. */
 export class EngineCrash extends Error {}
 
@@ -54,7 +51,7 @@ export class EngineProcess {
 
   private spawn(): ChildProcess {
     const child = forkWorker('voice', [JSON.stringify(this.settings)], {
-      env: { ...process.env, ...ALLOCATOR },
+      execArgv: ['--expose-gc'],
     });
     const lose = (cause: string) => {
       if (this.child !== child) return;

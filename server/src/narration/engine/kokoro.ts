@@ -1,6 +1,7 @@
 import type { Language } from '@city-stories/contract';
 import { decodeModel } from '../onnx/graph';
 import {
+  cutStages,
   floatsOf,
   floatTensor,
   idTensor,
@@ -9,6 +10,7 @@ import {
   timeSlice,
   type Tensors,
 } from '../onnx/stages';
+import { speedUpKokoro } from './kokoroSpeedUp';
 import { toKokoroSymbols } from './kokoroSymbols';
 import { sumOf, type Speaker } from './speaker';
 
@@ -40,16 +42,17 @@ function blendStyle(blend: WeightedStyles[], tokens: number) {
   return floatTensor(style, [1, STYLE_SIZE]);
 }
 
+export function cutKokoro(onnx: Buffer): Uint8Array[] {
+  const model = decodeModel(onnx);
+  speedUpKokoro(model);
+  const vocoderCuts = [...VOCODER_CUTS, 'waveform'].map((name) => [name]);
+  return cutStages(model, [[TEXT, PREDICTED], [FEATURES, HARMONICS], ...vocoderCuts], [DURATIONS]);
+}
+
 /** Loads Kokoro once; every voice and language is then a blend of styles. */
-export async function loadKokoro(onnx: Buffer, tokenizer: Buffer, threads: number) {
+export async function loadKokoro(parts: Uint8Array[], tokenizer: Buffer, threads: number) {
   const vocabulary: Record<string, number> = JSON.parse(tokenizer.toString()).model.vocab;
-  const cuts = [
-    [TEXT, PREDICTED],
-    [FEATURES, HARMONICS],
-    ...VOCODER_CUTS.map((name) => [name]),
-    ['waveform'],
-  ];
-  const [predict, prepare, ...vocoder] = await loadStages(decodeModel(onnx), cuts, [DURATIONS], threads);
+  const [predict, prepare, ...vocoder] = await loadStages(parts, threads);
 
   return (blend: WeightedStyles[], lang: Language): Speaker => ({
     sampleRate: 24_000,

@@ -1,6 +1,7 @@
 import { createCipheriv } from 'node:crypto';
 import { decodeModel, type Model } from '../onnx/graph';
 import {
+  cutStages,
   floatsOf,
   floatTensor,
   idTensor,
@@ -56,9 +57,11 @@ export async function loadPiper(onnx: Buffer, configFile: Buffer, threads: numbe
   const model = decodeModel(onnx);
   const names = findTensors(model);
   const [predict, prepare, vocoder] = await loadStages(
-    model,
-    [[names.predicted], [names.latent], [names.waveform]],
-    [names.durations, names.paceNoise, names.toneNoise],
+    cutStages(
+      model,
+      [[names.predicted], [names.latent], [names.waveform]],
+      [names.durations, names.paceNoise, names.toneNoise],
+    ),
     threads,
   );
   const scales = floatTensor([inference.noise_scale, inference.length_scale, inference.noise_w], [3]);

@@ -9,7 +9,7 @@ import {
   type KokoroStyle,
   type PiperModel,
 } from '../voices/files';
-import { loadKokoro } from './kokoro';
+import { cutKokoro, loadKokoro } from './kokoro';
 import { loadPiper } from './piper';
 import type { EngineSettings } from './protocol';
 import type { Speaker } from './speaker';
@@ -27,7 +27,7 @@ function remembering<Key, Value>(load: (key: Key) => Promise<Value>) {
 export function createSpeakers({ modelDir, threads }: EngineSettings) {
   const read = (file: ModelFile) => readModelFile(modelDir, file);
   const kokoro = remembering(async (model: ModelFile) =>
-    loadKokoro(await read(model), await read(KOKORO_TOKENIZER), threads),
+    loadKokoro(await read(model).then(cutKokoro), await read(KOKORO_TOKENIZER), threads),
   );
   const stylesOf = remembering(async (name: KokoroStyle) => {
     return new Float32Array(Uint8Array.from(await read(kokoroStyleFile(name))).buffer);

@@ -10,11 +10,15 @@ export type Steps<Result> = AsyncGenerator<undefined, Result>;
 export type Stage = (tensors: Tensors) => Promise<void>;
 
 /** Cuts a model into parts. Each computes the tensors listed for it from those of earlier parts and from `fed`. */
-export async function loadStages(model: Model, cuts: string[][], fed: string[], threads: number) {
+export const cutStages = (model: Model, cuts: string[][], fed: string[]) =>
+  cuts.map((outputs, index) => cutModel(model, [...fed, ...cuts.slice(0, index).flat()], outputs));
+
+/** Empties `parts` as it goes: the runtime keeps its own copy, and two would add 300 MB to the peak. */
+export async function loadStages(parts: Uint8Array[], threads: number): Promise<Stage[]> {
   const stages: Stage[] = [];
-  for (const [index, outputs] of cuts.entries()) {
-    const part = cutModel(model, [...fed, ...cuts.slice(0, index).flat()], outputs);
-    const session = await InferenceSession.create(part, {
+  while (parts.length) {
+    globalThis.gc?.();
+    const session = await InferenceSession.create(parts.shift()!, {
       intraOpNumThreads: threads,
       logSeverityLevel: 3,
       // Every part would otherwise keep its own peak of memory, and its own threads spinning.
