@@ -25,12 +25,19 @@ const regionNames = Object.fromEntries(
 export const countryName = (countryCode: string, lang: Language) =>
   regionNames[lang].of(countryCode) ?? countryCode;
 
+const foldedCountries = new Map<string, string[]>();
+
+function countryKeys(code: string): string[] {
+  if (!foldedCountries.has(code))
+    foldedCountries.set(code, [code, ...LANGUAGES.map((lang) => countryName(code, lang))].map(fold));
+  return foldedCountries.get(code)!;
+}
+
 /** Splits "Springfield, Illinois" into a name and a test of the region or country. */
 function parseQuery(query: string) {
   const [name = '', ...rest] = query.split(',');
   const areas = rest.map(fold).filter(Boolean);
-  const areasOf = ({ region, countryCode }: Place) =>
-    [region, countryCode, ...LANGUAGES.map((lang) => countryName(countryCode, lang))].map(fold);
+  const areasOf = ({ region, countryCode }: Place) => [fold(region), ...countryKeys(countryCode)];
   const isInArea = (place: Place) =>
     areas.every((area) => areasOf(place).some((name) => name.startsWith(area)));
   return { key: nameKey(name), isInArea };
