@@ -20,6 +20,7 @@ export interface WriterOptions {
   kiwix?: KiwixSettings;
   /** For one answer. */
   timeoutMs: number;
+  signal?: AbortSignal;
   onRejected?(fault: Fault): void;
   onArticleError?(error: unknown): void;
 }
@@ -110,13 +111,19 @@ export class Writer {
     attempts: number,
     check: (answer: string) => T,
   ): Promise<T | undefined> {
-    const { model, timeoutMs, onRejected } = this.options;
+    const { model, timeoutMs, signal, onRejected } = this.options;
     for (let attempt = 0; attempt < attempts; attempt++) {
+      signal?.throwIfAborted();
+      // Node 20 may collect an AbortSignal.timeout that only AbortSignal.any refers to, and it then never fires.
+      const limit = new AbortController();
+      const timer = setTimeout(() => limit.abort(new Error('The model hit its timeout.')), timeoutMs);
       try {
-        return check(await model.ask(question, AbortSignal.timeout(timeoutMs)));
+        return check(await model.ask(question, AbortSignal.any([limit.signal, signal ?? limit.signal])));
       } catch (error) {
         if (!(error instanceof Rejected)) throw error;
         onRejected?.(error.fault);
+      } finally {
+        clearTimeout(timer);
       }
     }
   }

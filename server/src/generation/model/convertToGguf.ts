@@ -153,7 +153,7 @@ async function* ggufChunks(source: FileHandle, config: Config, tokenizer: Tokeni
   });
 
   const metadata = Object.entries(metadataOf(config, tokenizer));
-  const parts = [Buffer.from('GGUF'), u32(3), u64(tensors.length, metadata.length)];
+  const parts: Buffer[] = [Buffer.from('GGUF'), u32(3), u64(tensors.length, metadata.length)];
   for (const [key, value] of metadata) parts.push(text(key), value);
   let offset = 0;
   for (const { name, shape, encoding } of tensors) {
