@@ -11,10 +11,10 @@ const setOf = (words: string) => new Set(words.split(' '));
 /** Abbreviations that lead into a name or a number, and so end no sentence. */
 const LEAD_INS: Record<Language, Set<string>> = {
   en: setOf('Mr Mrs Ms Dr Prof St Sts Mt Ft Gen Col Capt Lt Rev Fr Sgt c ca vs e.g i.e approx'),
-  es: setOf('Sr Sra Srta Sres Dr Dra Dña Sto Sta Av Avda Gral núm aprox ej s h'),
+  es: setOf('Sr Sra Srta Sres Dr Dra Dña Sto Sta Av Avda Gral núm aprox ej s h a d'),
   fr: setOf('MM Dr St Ste av apr ap env cf ex bd'),
   de: setOf('St Dr Prof Hl hl Nr Hr Fr ca bzw sog vgl geb Mio Mrd v n z u d'),
-  it: setOf('Sig Dott Prof SS Mons sig dott prof ca es sec'),
+  it: setOf('Sig Dott Prof SS Mons sig dott prof ca es sec a d'),
 };
 
 /** Abbreviations that can close a sentence, as can a lone capital: "Baker St.", "Charles V.", "19 a. C.". */

@@ -1,6 +1,7 @@
-import { mkdtempSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { homedir, tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { ERROR_STATUS, type Language } from '@city-stories/contract';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -50,9 +51,13 @@ export async function startNarration(options: Partial<NarrationOptions> = {}) {
       texts.set(chapterId, text);
       return origin + narration.audioUrls(chapterId, lang, text, true)[voice];
     },
+    async warm() {
+      while (!logged.some((line) => line.includes('engine is warm'))) await setTimeout(50);
+    },
     async close() {
       await narration.close();
       await app.close();
+      rmSync(audioDir, { recursive: true, force: true, maxRetries: 3 });
     },
   };
 }

@@ -71,7 +71,7 @@ export class LoudnessMeter {
 }
 
 /** Leaves room for the overshoot of MP3 encoding. */
-const PEAK_CEILING = 10 ** (-2 / 20);
+const PEAK_CEILING = 10 ** (-3 / 20);
 const ATTACK_SEC = 0.005;
 const RELEASE_SEC = 0.04;
 

@@ -35,7 +35,8 @@ const BY_LANGUAGE: Record<Language, Respelling[]> = {
   de: [
     [/ʏ/g, 'y'],
     [/ɔø/g, 'ɔɪ'],
-    [/ɜ/g, 'ɐ'],
+    [/ɑ(?!\u0303)/g, 'a'],
+    [/ɜ/g, 'əɾ'],
   ],
 };
 

@@ -7,7 +7,7 @@ import type { PhraseOrder } from './protocol';
 import type { Speaker } from './speaker';
 
 /** The encoder and the peak limiter each take a little off, which leaves -16 LUFS. */
-const TARGET_LUFS = -15.3;
+const TARGET_LUFS = -14.9;
 const MAX_GAIN_DB = 24;
 /** Kokoro normalises over its window, and needs this much to judge by. */
 const MIN_WINDOW_SEC = 1;

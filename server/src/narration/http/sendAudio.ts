@@ -53,9 +53,11 @@ export async function sendGrowing(request: FastifyRequest, reply: FastifyReply, 
   if (reply.raw.destroyed) hangUp.abort();
   const askedAt = performance.now();
   const firstSound = Math.max(start, render.plan.tagBytes);
+  // A player that has sought reads on into the next block before it starts.
+  const playsFrom = start === 0 ? firstSound : start + BLOCK_BYTES;
   const read = async (offset: number) => {
-    // A player has use only for whole blocks, and runs out when it has played those that it holds.
-    const heldSec = secondsOfBytes(Math.max(0, offset - (offset % BLOCK_BYTES) - firstSound));
+    // It has use only for whole blocks, and runs out when it has played those that it holds.
+    const heldSec = secondsOfBytes(Math.max(0, offset - (offset % BLOCK_BYTES) - playsFrom));
     const bytes = await render.read(offset, askedAt + (1000 * heldSec) / FASTEST_PLAYBACK, hangUp.signal);
     return bytes.subarray(0, end + 1 - offset);
   };

@@ -3,20 +3,20 @@ import type { SpokenText } from '../types';
 
 export const PAUSE_SEC = { clause: 0.4, sentence: 0.55, paragraph: 0.95, title: 1.1 };
 
-/** What the length of a phrase is predicted from: a constant, its vowels, other sounds, words and inner pauses. */
+/** What the length of a phrase is predicted from: a constant, its vowels, other sounds, stresses and inner pauses. */
 export function pacingFeatures(phonemes: string): number[] {
   const count = (pattern: RegExp) => phonemes.match(pattern)?.length ?? 0;
   const vowels = count(/[aeiouyæɐɑɒɔəɚɛɜɪʊʌʏøœᵻ]/g);
   return [1, vowels, count(/[^_ ,;:.!?…ˈˌː\p{M}]/gu) - vowels, count(/ˈ/g), count(/[,;:.!?…] /g)];
 }
 
-/** Seconds for each feature: a least-squares fit to the durations that the voices choose by themselves. */
+/** Seconds for each feature: fitted by bench/narration/pacing.ts to the durations that the voices choose. */
 const SECONDS_PER_FEATURE: Record<Language, number[]> = {
-  en: [0.4, 0.07, 0.06, 0.03, 0.2],
-  es: [0.3, 0.06, 0.06, 0.03, 0.2],
-  fr: [0.4, 0.07, 0.06, 0.03, 0.2],
-  de: [0.4, 0.06, 0.06, 0.03, 0.2],
-  it: [0.4, 0.06, 0.06, 0.03, 0.2],
+  en: [0.278, 0.081, 0.063, 0.071, 0.068],
+  es: [0.34, 0.082, 0.057, 0.031, 0.049],
+  fr: [0.219, 0.089, 0.073, 0.044, 0.034],
+  de: [0.444, 0.079, 0.056, 0.068, 0.03],
+  it: [0.419, 0.088, 0.054, 0.02, 0.051],
 };
 
 export const speechSeconds = (phonemes: string, lang: Language) =>

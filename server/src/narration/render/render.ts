@@ -72,7 +72,10 @@ export class Render {
   async read(offset: number, deadline: number, signal: AbortSignal): Promise<Buffer> {
     for (;;) {
       if (this.outcome instanceof Refusal) throw this.outcome;
-      if (this.outcome) return (await readFile(this.outcome.path)).subarray(offset);
+      if (this.outcome) {
+        const whole = await readFile(this.outcome.path).catch((error) => Promise.reject(refusalOf(error)));
+        return whole.subarray(offset);
+      }
       if (this.draft.firstGap(offset) === offset) {
         await this.waitFor(offset, deadline, signal);
         continue;
