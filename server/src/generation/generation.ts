@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CORE_KINDS, type Language } from '@city-stories/contract';
-import type { City, CityDetail, GenerateRequest } from '@city-stories/contract/schemas';
+import type { City, GenerateRequest } from '@city-stories/contract/schemas';
 import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from '../db/database';
 import { Refusal } from '../core/errors';
 import { claim, enqueue, jobsOf, LEASE_MS, leaseFrom, updateHeld } from './jobs/queue';
-import { charge, quotaOf, type Payer } from './jobs/quota';
+import { charge, type Payer } from './jobs/quota';
 import { runJob, type Workshop } from './jobs/runJob';
-import type { Database } from './jobs/tables';
 import type { Library } from './library';
 import type { LanguageModel } from './model/languageModel';
 import { localModel, type LocalModelSettings } from './model/localModel';
@@ -23,13 +23,14 @@ export interface WriterSettings extends LocalModelSettings {
 }
 
 export interface GenerationOptions {
-  db: Database;
+  db: Db;
   library: Library;
   settings: WriterSettings;
   log: FastifyBaseLogger;
   now?: () => Date;
 }
 
+const NOT_BEGUN = { done: 0, total: CORE_KINDS.length };
 const POLL_MS = 2000;
 const ANSWER_TIMEOUT_MS = 180_000;
 const NIGHT_STARTS_MS = 3 * 60 * 60_000;
@@ -63,48 +64,43 @@ export class Generation {
 
   /** A city that is there, or being written, costs nothing. */
   async request(payer: Payer, { name, lang, placeId }: GenerateRequest): Promise<City> {
-    const { db, library } = this.workshop;
+    const { library } = this.workshop;
     const found = await this.places.resolve(name, placeId);
     if (!found) throw new Refusal('place_not_found', "We couldn't find that place.");
     const { cityId, place } = found;
     if (place) {
       const now = this.now();
-      await db.transaction(async (tx) => {
+      await library.change(cityId, async (tx) => {
         if (
           !(await enqueue(tx, { cityId, kind: 'city', key: '', placeId: place.id, languages: [lang] }, now))
         )
           return;
         await charge(tx, payer, cityId, now);
         await library.saveCity(tx, cityFor(place, library.curated, now), place.id, payer.id);
+        await library.setWriting(tx, cityId, lang, NOT_BEGUN);
       });
-      await library.changed(cityId);
       this.wake.abort();
     }
     return (await library.findCity(cityId))!;
   }
 
-  quota(payer: Payer) {
-    return quotaOf(this.workshop.db, payer, this.now());
-  }
-
-  /** The progress of a generated city in a language. Asking for a new language starts its job. */
-  async writing(cityId: string, lang: Language): Promise<CityDetail['writing']> {
-    const { db } = this.workshop;
+  /** Has a finished generated city written in one more language, unless that was done or tried lately. */
+  async wantLanguage(cityId: string, lang: Language): Promise<void> {
+    const { db, library } = this.workshop;
     const jobs = await jobsOf(db, cityId);
-    const first = jobs.find(({ kind }) => kind === 'city');
-    if (!first || first.state === 'failed') return null;
-    const job = jobs.find(({ languages }) => languages.includes(lang));
-    const total = CORE_KINDS.length;
-    if (job?.state === 'open') return { done: job.chaptersDone, total };
-    if (job?.state === 'done') return null;
-    if (first.state === 'open') return { done: 0, total };
-    const isNew = await enqueue(
-      db,
-      { cityId, kind: 'language', key: lang, placeId: first.placeId, languages: [lang] },
-      this.now(),
-    );
+    const first = jobs.find(({ kind, state }) => kind === 'city' && state === 'done');
+    if (!first || jobs.some(({ languages, state }) => languages.includes(lang) && state !== 'failed')) return;
+    await library.change(cityId, async (tx) => {
+      const order = {
+        cityId,
+        kind: 'language' as const,
+        key: lang,
+        placeId: first.placeId,
+        languages: [lang],
+      };
+      if (await enqueue(tx, order, this.now())) await library.setWriting(tx, cityId, lang, NOT_BEGUN);
+    });
     this.wake.abort();
-    return isNew || !job ? { done: 0, total } : null;
   }
 
   start(): void {

@@ -1,8 +1,8 @@
 import type { Language } from '@city-stories/contract';
-import type { City } from '@city-stories/contract/schemas';
+import type { City, CityDetail } from '@city-stories/contract/schemas';
+import type { Db } from '../db/database';
 import type { CitySeed } from '../seeds/format';
 import type { WrittenQuestion } from './checks/quiz';
-import type { Database } from './jobs/tables';
 import type { WrittenKind } from './sources/dossier';
 import type { WrittenChapter } from './writer';
 
@@ -29,11 +29,12 @@ export interface Library {
   /** Each pair of a favourite city and a language among users who are Pro now. */
   proFavourites(): Promise<{ cityId: string; lang: Language }[]>;
   /** Replaces a failed city of the same id. */
-  saveCity(tx: Database, city: City, placeId: number, createdBy: string): Promise<void>;
-  setStatus(tx: Database, cityId: string, status: 'ready' | 'failed'): Promise<void>;
+  saveCity(tx: Db, city: City, placeId: number, createdBy: string): Promise<void>;
+  setStatus(tx: Db, cityId: string, status: 'ready' | 'failed'): Promise<void>;
   /** Adds the language to the chapter, which is made if it is new. */
-  saveChapter(tx: Database, chapter: NewChapter): Promise<void>;
-  saveQuiz(tx: Database, cityId: string, lang: Language, questions: WrittenQuestion[]): Promise<void>;
-  /** Called after each commit, for caches. */
-  changed(cityId: string): Promise<void>;
+  saveChapter(tx: Db, chapter: NewChapter): Promise<void>;
+  saveQuiz(tx: Db, cityId: string, lang: Language, questions: WrittenQuestion[]): Promise<void>;
+  setWriting(tx: Db, cityId: string, lang: Language, progress: CityDetail['writing']): Promise<void>;
+  /** A transaction, after which every server reads the city anew. */
+  change(cityId: string, work: (tx: Db) => Promise<void>): Promise<void>;
 }

@@ -16,7 +16,7 @@ const send = (message: WorkerMessage) => process.send?.(message);
 const sendError = (error: Error) => send({ error: error.message });
 
 async function start(settings: LocalModelSettings) {
-  const { path, ...card } = await obtainModel(settings.modelDir, settings.model);
+  const { path, ...card } = await obtainModel(settings.modelDir, settings.model, settings.mayFetch);
   // llama.cpp's threads wait for one another by spinning, so they must not outnumber the free cores.
   const threads = settings.threads ?? Math.min(8, Math.ceil(availableParallelism() / 2));
   const llama = await getLlama({ build: 'never', logLevel: LlamaLogLevel.error, maxThreads: threads });

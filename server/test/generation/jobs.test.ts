@@ -8,6 +8,7 @@ import { PACKAGE_ROOT } from '../../src/core/paths';
 import { loadGazetteer } from '../../src/gazetteer/gazetteer';
 import { Generation } from '../../src/generation/generation';
 import { claim, LEASE_MS } from '../../src/generation/jobs/queue';
+import { quotaOf } from '../../src/generation/jobs/quota';
 import * as tables from '../../src/generation/jobs/tables';
 import { readCity } from '../../src/seeds/read';
 import { startStandInModel } from '../support/standInModel';
@@ -29,6 +30,7 @@ const ann = { id: 'ann', isPro: false };
 const bob = { id: 'bob', isPro: false };
 let cities, chapters, quizzes, favourites, clock;
 
+const writing = new Map();
 const library = {
   curated,
   findCity: async (id) => cities.get(id),
@@ -39,7 +41,8 @@ const library = {
   saveChapter: async (_tx, { lang, body, ...chapter }) =>
     void chapters.set(chapter.id, { ...chapter, body: { ...chapters.get(chapter.id)?.body, [lang]: body } }),
   saveQuiz: async (_tx, cityId, _lang, questions) => void quizzes.set(cityId, questions),
-  changed: async () => {},
+  setWriting: async (_tx, cityId, lang, progress) => void writing.set(`${cityId} ${lang}`, progress),
+  change: (_cityId, work) => db.transaction(work),
 };
 
 function server({ working = true, timeoutMs = 30_000 } = {}) {
@@ -59,7 +62,7 @@ const ask = (generation, user, place) =>
   generation.request(user, { lang: 'en', ...(place.placeId ? place : { name: place }) });
 const eventually = (check) => vi.waitFor(check, { timeout: 50_000 });
 const until = (id, status) => eventually(() => expect(cities.get(id).status).toBe(status));
-const left = async (generation, user) => (await generation.quota(user)).left;
+const left = async (user) => (await quotaOf(db, user, new Date(clock))).left;
 
 beforeEach(async () => {
   await postgres.exec('truncate generation_jobs, generation_charges');
@@ -79,10 +82,10 @@ test("writes the user's language first and others on demand, from the gazetteer'
   expect(quizzes.get(id)).toHaveLength(5);
   expect(standIn.prompts.join()).not.toContain('Ignore');
 
-  expect(await generation.writing(id, 'fr')).toEqual({ done: 0, total: 5 });
-  await eventually(async () => expect(await generation.writing(id, 'fr')).toBeNull());
+  await generation.wantLanguage(id, 'fr');
+  await eventually(() => expect(writing.get(`${id} fr`)).toBeNull());
   expect([...chapters.values()].every(({ body }) => body.fr && body.de)).toBe(true);
-  expect(await left(generation, ann)).toBe(2);
+  expect(await left(ann)).toBe(2);
 });
 
 test('ten requests at once spend three generations, and the next month brings three more', async () => {
@@ -93,7 +96,7 @@ test('ten requests at once spend three generations, and the next month brings th
   expect((await ask(generation, ann, 'Firenze')).id).toBe('florence');
   await expect(ask(generation, ann, 'xqzzyv')).rejects.toMatchObject({ code: 'place_not_found' });
   clock = Date.parse('2027-02-01T00:00Z');
-  expect(await left(generation, ann)).toBe(3);
+  expect(await left(ann)).toBe(3);
 });
 
 test('Pro has fifty a day', async () => {
@@ -112,7 +115,7 @@ test('two users and a retry make one city and one charge', async () => {
   await until(replies[0].id, 'ready');
   expect(new Set(replies.map(({ id }) => id)).size).toBe(1);
   expect(standIn.prompts).toHaveLength(6);
-  expect((await left(generation, ann)) + (await left(generation, bob))).toBe(5);
+  expect((await left(ann)) + (await left(bob))).toBe(5);
 });
 
 test('what is no place is refused, and other names of curated cities are free', async () => {
@@ -128,7 +131,7 @@ test('what is no place is refused, and other names of curated cities are free', 
   }
   expect((await ask(generation, ann, 'MUNCHEN')).id).toBe('munich');
   expect(await generation.places.suggest('Lisbon, Portugal', 'en')).toEqual([]);
-  expect(await left(generation, ann)).toBe(3);
+  expect(await left(ann)).toBe(3);
   expect(standIn.prompts).toEqual([]);
 });
 
@@ -148,12 +151,12 @@ test.each([
   await until(id, 'failed');
   await generation.close();
   expect(chapters.size).toBe(0);
-  expect(await left(generation, ann)).toBe(2);
+  expect(await left(ann)).toBe(2);
 
   standIn.behaviour = (_prompt, sound) => sound;
   await ask(server(), ann, 'Hallstatt');
   await until(id, 'ready');
-  expect(await left(generation, ann)).toBe(1);
+  expect(await left(ann)).toBe(1);
 });
 
 test('a job whose server died goes on from its stored chapters once the lease runs out', async () => {
@@ -161,17 +164,17 @@ test('a job whose server died goes on from its stored chapters once the lease ru
   standIn.behaviour = (_prompt, sound) => (standIn.prompts.length === 3 ? new Promise(() => {}) : sound);
   const { id } = await ask(first, ann, 'Hallstatt');
   await eventually(() => expect(standIn.prompts).toHaveLength(3));
-  expect(await first.writing(id, 'en')).toEqual({ done: 2, total: 5 });
+  expect(writing.get(`${id} en`)).toEqual({ done: 2, total: 5 });
   await first.close();
   // A claim that nobody renews is what a killed server leaves behind.
   expect(await claim(db, new Date(clock))).toBeDefined();
   expect(await claim(db, new Date(clock))).toBeUndefined();
 
   clock += LEASE_MS;
-  const second = server();
+  server();
   await until(id, 'ready');
   expect(standIn.prompts).toHaveLength(7);
-  expect(await left(second, ann)).toBe(2);
+  expect(await left(ann)).toBe(2);
 });
 
 test('a night gives one chapter a city across servers, also after a missed night, and repeats none', async () => {

@@ -1,5 +1,6 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { generationJobs as jobs, type Database, type Job } from './tables';
+import type { Db } from '../../db/database';
+import { generationJobs as jobs, type Job } from './tables';
 
 export type Order = Pick<Job, 'cityId' | 'kind' | 'key' | 'placeId' | 'languages'>;
 
@@ -13,7 +14,7 @@ const named = ({ cityId, kind, key }: Pick<Job, 'cityId' | 'kind' | 'key'>) =>
 export const leaseFrom = (now: Date) => new Date(now.getTime() + LEASE_MS);
 
 /** False if the job is there already. A failed city starts again at once, a failed language after an hour. */
-export async function enqueue(db: Database, order: Order, now: Date): Promise<boolean> {
+export async function enqueue(db: Db, order: Order, now: Date): Promise<boolean> {
   const fresh = {
     ...order,
     state: 'open' as const,
@@ -40,7 +41,7 @@ export async function enqueue(db: Database, order: Order, now: Date): Promise<bo
 }
 
 /** Takes the oldest free job; work that someone waits for goes before the night's. */
-export function claim(db: Database, now: Date): Promise<Job | undefined> {
+export function claim(db: Db, now: Date): Promise<Job | undefined> {
   return db.transaction(async (tx) => {
     const [job] = await tx
       .select()
@@ -55,7 +56,7 @@ export function claim(db: Database, now: Date): Promise<Job | undefined> {
 }
 
 /** False if another server has taken the job over since it was claimed. */
-export async function updateHeld(db: Database, job: Job, change: Partial<Job>): Promise<boolean> {
+export async function updateHeld(db: Db, job: Job, change: Partial<Job>): Promise<boolean> {
   const held = and(
     named(job),
     eq(jobs.state, 'open'),
@@ -65,7 +66,7 @@ export async function updateHeld(db: Database, job: Job, change: Partial<Job>): 
   return (await db.update(jobs).set(change).where(held).returning()).length > 0;
 }
 
-export const jobsOf = (db: Database, cityId: string): Promise<Job[]> =>
+export const jobsOf = (db: Db, cityId: string): Promise<Job[]> =>
   db
     .select()
     .from(jobs)

@@ -1,8 +1,9 @@
 import { FREE_GENERATIONS_A_MONTH, PRO_GENERATIONS_A_DAY } from '@city-stories/contract';
 import type { Quota } from '@city-stories/contract/schemas';
-import { and, count, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
+import { takeTurn, type Db } from '../../db/database';
 import { Refusal } from '../../core/errors';
-import { generationCharges as charges, type Database } from './tables';
+import { generationCharges as charges } from './tables';
 
 export interface Payer {
   id: string;
@@ -12,19 +13,28 @@ export interface Payer {
 const DAY_SEC = 86_400;
 
 /** Months and days are those of UTC, which a user cannot move. */
-export async function quotaOf(db: Database, { id, isPro }: Payer, now: Date): Promise<Quota> {
-  const since = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), isPro ? now.getUTCDate() : 1));
-  const [used] = await db
-    .select({ count: count() })
-    .from(charges)
-    .where(and(eq(charges.userId, id), gte(charges.chargedAt, since)));
-  const limit = isPro ? PRO_GENERATIONS_A_DAY : FREE_GENERATIONS_A_MONTH;
-  return { left: Math.max(0, limit - used!.count), limit, period: isPro ? 'day' : 'month' };
+async function spentThis(db: Db, userId: string, period: Quota['period'], now: Date): Promise<number> {
+  const since = new Date(
+    Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), period === 'day' ? now.getUTCDate() : 1),
+  );
+  return db.$count(charges, and(eq(charges.userId, userId), gte(charges.chargedAt, since)));
 }
 
+export async function quotaOf(db: Db, { id, isPro }: Payer, now: Date): Promise<Quota> {
+  const [limit, period] = isPro
+    ? [PRO_GENERATIONS_A_DAY, 'day' as const]
+    : [FREE_GENERATIONS_A_MONTH, 'month' as const];
+  return { left: Math.max(0, limit - (await spentThis(db, id, period, now))), limit, period };
+}
+
+export const readUsage = async (db: Db, id: string, isPro: boolean) => ({
+  quota: await quotaOf(db, { id, isPro }, new Date()),
+  thisMonth: await spentThis(db, id, 'month', new Date()),
+});
+
 /** Call inside a transaction: the lock makes one user's requests take turns. */
-export async function charge(tx: Database, payer: Payer, cityId: string, now: Date): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${payer.id}))`);
+export async function charge(tx: Db, payer: Payer, cityId: string, now: Date): Promise<void> {
+  await takeTurn(tx, `quota ${payer.id}`);
   if ((await quotaOf(tx, payer, now)).left === 0) {
     const untilTomorrow = DAY_SEC - (Math.floor(now.getTime() / 1000) % DAY_SEC);
     throw payer.isPro
@@ -38,10 +48,10 @@ export async function charge(tx: Database, payer: Payer, cityId: string, now: Da
   await tx.insert(charges).values({ cityId, userId: payer.id, chargedAt: now });
 }
 
-export async function refund(tx: Database, cityId: string): Promise<void> {
+export async function refund(tx: Db, cityId: string): Promise<void> {
   await tx.delete(charges).where(eq(charges.cityId, cityId));
 }
 
-export async function forgetCharges(tx: Database, userId: string): Promise<void> {
+export async function forgetCharges(tx: Db, userId: string): Promise<void> {
   await tx.delete(charges).where(eq(charges.userId, userId));
 }

@@ -1,15 +1,16 @@
 import { chapterIdOf, CORE_KINDS, type CoreKind, type Language } from '@city-stories/contract';
 import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from '../../db/database';
 import { loadGazetteer } from '../../gazetteer/gazetteer';
 import type { Library } from '../library';
 import { notesForDaily, type Dossier } from '../sources/dossier';
 import { MIN_CHAPTERS, type Writer } from '../writer';
 import { updateHeld } from './queue';
 import { refund } from './quota';
-import type { Database, Job } from './tables';
+import type { Job } from './tables';
 
 export interface Workshop {
-  db: Database;
+  db: Db;
   library: Library;
   writer: Writer;
   log: FastifyBaseLogger;
@@ -20,17 +21,18 @@ const MAX_STARTS = 3;
 
 /** Saves only while this server still holds the job. */
 async function commit(
-  { db, library }: Workshop,
+  { library }: Workshop,
   job: Job,
   change: Partial<Job>,
-  save?: (tx: Database) => Promise<unknown>,
+  save?: (tx: Db) => Promise<unknown>,
 ) {
-  await db.transaction(async (tx) => {
+  await library.change(job.cityId, async (tx) => {
     if (!(await updateHeld(tx, job, { starts: job.starts, ...change })))
       throw new Error('Another server took the job over.');
     await save?.(tx);
+    const progress = change.state ? null : { done: change.chaptersDone ?? 0, total: CORE_KINDS.length };
+    if (job.kind !== 'daily') await library.setWriting(tx, job.cityId, job.languages[0]!, progress);
   });
-  await library.changed(job.cityId);
 }
 
 /** Goes on from what is stored, so a job that was cut short loses one chapter's work at most. */
@@ -47,7 +49,7 @@ async function writeCore(workshop: Workshop, job: Job, dossier: Dossier) {
   for await (const { kind, chapter } of writer.chapters(dossier, lang, written)) {
     const save =
       chapter &&
-      ((tx: Database) =>
+      ((tx: Db) =>
         library.saveChapter(tx, { ...chapter, id: chapterIdOf(cityId, kind), cityId, kind, lang }));
     await commit(workshop, job, { chaptersDone: ++chaptersDone }, save);
     if (chapter) bodies.push(chapter.body);

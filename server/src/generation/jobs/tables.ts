@@ -1,21 +1,5 @@
 import type { Language } from '@city-stories/contract';
-import {
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-  timestamp,
-  type PgDatabase,
-  type PgQueryResultHKT,
-} from 'drizzle-orm/pg-core';
-
-export type Database = Pick<
-  PgDatabase<PgQueryResultHKT>,
-  'select' | 'insert' | 'update' | 'delete' | 'execute'
-> & {
-  transaction<T>(work: (tx: Database) => Promise<T>): Promise<T>;
-};
+import { index, integer, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
 
 /** A finished job stays, so that its key refuses the same work a second time. */
 export const generationJobs = pgTable(

@@ -7,6 +7,8 @@ export interface LocalModelSettings {
   /** A name from LOCAL_MODELS, or the path of a GGUF file. Unset: the best that can be had. */
   model?: string;
   threads?: number;
+  /** False: use only a model that is installed. */
+  mayFetch?: boolean;
 }
 
 /** The worker first sends its card, then one answer for each question. */

@@ -69,7 +69,11 @@ async function install(modelDir: string, model: LocalModel): Promise<void> {
 }
 
 /** The wanted model, or else the best one installed, or else the best one that can be fetched. */
-export async function obtainModel(modelDir: string, wanted?: string): Promise<ModelCard & { path: string }> {
+export async function obtainModel(
+  modelDir: string,
+  wanted?: string,
+  mayFetch = true,
+): Promise<ModelCard & { path: string }> {
   if (wanted?.endsWith('.gguf')) return { name: basename(wanted), languages: LANGUAGES, path: wanted };
   const choices = LOCAL_MODELS.filter(({ name }) => !wanted || name.toLowerCase() === wanted.toLowerCase());
   if (!choices.length) {
@@ -77,6 +81,8 @@ export async function obtainModel(modelDir: string, wanted?: string): Promise<Mo
     throw new OperatorError(`WRITER_MODEL must be the path of a .gguf file or one of ${names}.`);
   }
   const installed = choices.find((model) => existsSync(ggufPath(modelDir, model)));
+  if (!installed && !mayFetch)
+    throw new OperatorError('No language model is installed, and FETCH_MODELS is off.');
   const reasons: string[] = [];
   for (const model of installed ? [installed] : choices) {
     try {

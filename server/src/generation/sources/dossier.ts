@@ -25,6 +25,8 @@ export interface Notes {
 }
 
 const NEARBY_KM = 400;
+/** What a region shares. Given a neighbour's legend or sight, a small model moves it to the wrong town. */
+const REGIONAL_KINDS: CoreKind[] = ['food', 'language'];
 const MAX_EXCERPT_LENGTH = 900;
 const SUBJECTS: Record<CoreKind, RegExp> = {
   origins: /\b(founded|history|century|settle|ancient|medieval|roman)/gi,
@@ -99,20 +101,19 @@ export function notesFor(dossier: Dossier, kind: CoreKind, lang: Language): Note
   return notesFrom(
     dossier,
     true,
-    kind !== 'origins' && nearby[0] ? neighbourStory(nearby[0], kind, lang) : undefined,
+    REGIONAL_KINDS.includes(kind) && nearby[0] ? neighbourStory(nearby[0], kind, lang) : undefined,
   );
 }
 
 /** Each turn takes the next passage: the article's paragraphs, then the stories of nearby cities. */
 export function notesForDaily(dossier: Dossier, turn: number, lang: Language): Notes {
   const { article, nearby } = dossier;
-  const kinds = Object.keys(SUBJECTS) as CoreKind[];
   const pool = [
     ...(article?.paragraphs
       .slice(1)
       .map((paragraph) => notesFrom(dossier, false, excerpt(article, [paragraph]))) ?? []),
     ...nearby.flatMap((seed) =>
-      kinds.map((kind) => notesFrom(dossier, true, neighbourStory(seed, kind, lang))),
+      REGIONAL_KINDS.map((kind) => notesFrom(dossier, true, neighbourStory(seed, kind, lang))),
     ),
   ];
   return pool[turn % pool.length] ?? notesFrom(dossier, true);
