@@ -6,9 +6,9 @@ import { keyOf, planOf, type Recipe } from './render/plan';
 import { RenderQueue, type Demand } from './render/queue';
 import type { Render } from './render/render';
 import { Shelf, type WholeAudio } from './render/shelf';
-import type { Narration, NarrationOptions, SpokenText } from './types';
+import type { Narration, NarrationOptions } from './types';
 import { CASTINGS, installedCasting, nameOf, type Casting } from './voices/castings';
-import { PREVIEWS, VOICE_IDS, type VoiceId } from './voices/voices';
+import { previewText, VOICE_IDS, type VoiceId } from './voices/voices';
 
 type Cast = Record<Language, Map<string, Casting>>;
 
@@ -17,8 +17,6 @@ function defaultThreads() {
   const cores = availableParallelism();
   return cores <= 2 ? cores : Math.min(4, cores - 1);
 }
-
-const previewText = (lang: Language): SpokenText => ({ ...PREVIEWS[lang], say: {} });
 
 function installedCast(modelDir: string): Cast {
   const castOf = (lang: Language) =>

@@ -3,7 +3,7 @@ import { LANGUAGES, scriptOf, trackUrlOf } from '@city-stories/contract';
 import { voiceList } from '@city-stories/contract/schemas';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { fetchVoiceModels, VOICE_IDS } from '../../src/narration';
-import { PREVIEWS } from '../../src/narration/voices/voices';
+import { previewText } from '../../src/narration/voices/voices';
 import { decode, loudnessOf } from './ffmpeg';
 import { MODEL_DIR, startNarration } from './harness';
 import { download, hasFfmpeg, sha256, story, trackOf, wholeTrackOf } from './support';
@@ -133,9 +133,9 @@ describe.each(LANGUAGES)('voices in %s', (lang) => {
       const { lufs, truePeakDb } = loudnessOf(mp3);
       expect(Math.abs(lufs + 16)).toBeLessThanOrEqual(1);
       expect(truePeakDb).toBeLessThan(0);
-      expect(Math.abs(server.narration.estimateDurationSec(PREVIEWS[lang], lang) - durationSec)).toBeLessThan(
-        3,
-      );
+      expect(
+        Math.abs(server.narration.estimateDurationSec(previewText(lang), lang) - durationSec),
+      ).toBeLessThan(3);
     }
   });
 });

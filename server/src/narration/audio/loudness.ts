@@ -71,14 +71,19 @@ export class LoudnessMeter {
 }
 
 /** Leaves room for the overshoot of MP3 encoding. */
-const PEAK_CEILING = 10 ** (-3 / 20);
+const PEAK_CEILING = 10 ** (-2 / 20);
+const HISS_WEIGHT = 1.1;
 const ATTACK_SEC = 0.005;
 const RELEASE_SEC = 0.04;
 
 /** Applies a gain, easing it down around any peak that would pass the ceiling. */
 export function amplify(samples: Float32Array, gainDb: number, sampleRate: number): Float32Array {
   const gain = 10 ** (gainDb / 20);
-  const limits = samples.map((sample) => Math.min(1, PEAK_CEILING / Math.abs(sample * gain)));
+  // The encoder redraws a hiss with peaks of its own, so steep steps count as peaks too.
+  const limits = samples.map((sample, index) => {
+    const step = HISS_WEIGHT * (sample - (samples[index - 1] ?? sample));
+    return Math.min(1, PEAK_CEILING / (gain * Math.max(Math.abs(sample), Math.abs(step))));
+  });
   const ease = (index: number, neighbour: number, seconds: number) => {
     const limit = limits[neighbour]!;
     limits[index] = Math.min(limits[index]!, limit + (1 - limit) / (seconds * sampleRate));
@@ -86,4 +91,28 @@ export function amplify(samples: Float32Array, gainDb: number, sampleRate: numbe
   for (let index = limits.length - 2; index >= 0; index--) ease(index, index + 1, ATTACK_SEC);
   for (let index = 1; index < limits.length; index++) ease(index, index - 1, RELEASE_SEC);
   return samples.map((sample, index) => sample * gain * limits[index]!);
+}
+
+/** The encoder takes half a decibel off, which leaves -16 LUFS. */
+const TARGET_LUFS = -15.4;
+const MAX_GAIN_DB = 24;
+/** More gain brings more limiting, so a loss is made up by a little more than itself. */
+const MAKE_UP = 1.3;
+
+function lufsOf(samples: Float32Array, sampleRate: number) {
+  const meter = new LoudnessMeter(sampleRate);
+  meter.add(samples);
+  return meter.lufs();
+}
+
+/** Brings the windows of one phrase to the target loudness, judging by all of the phrase so far. */
+export function createLeveller(sampleRate: number) {
+  const phrase = new LoudnessMeter(sampleRate);
+  return (window: Float32Array): Float32Array => {
+    phrase.add(window);
+    const gainDb = Math.min(MAX_GAIN_DB, TARGET_LUFS - phrase.lufs() || 0);
+    const lossDb =
+      lufsOf(window, sampleRate) + gainDb - lufsOf(amplify(window, gainDb, sampleRate), sampleRate);
+    return amplify(window, gainDb + MAKE_UP * (lossDb || 0), sampleRate);
+  };
 }

@@ -1,14 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createEncoder } from 'wasm-media-encoders';
-import { amplify, LoudnessMeter } from '../audio/loudness';
+import { createLeveller } from '../audio/loudness';
 import { MP3_KBITS, MP3_SAMPLE_RATE, secondsOfBytes } from '../audio/mp3';
 import { landDurations } from './landing';
 import type { PhraseOrder } from './protocol';
 import type { Speaker } from './speaker';
 
-/** The encoder and the peak limiter each take a little off, which leaves -16 LUFS. */
-const TARGET_LUFS = -14.9;
-const MAX_GAIN_DB = 24;
 /** Kokoro normalises over its window, and needs this much to judge by. */
 const MIN_WINDOW_SEC = 1;
 /** The encoder holds back this much sound until more follows. */
@@ -57,19 +54,20 @@ export async function* speakPhrase(
   const frames = to - from;
 
   const encoder = await openEncoder(sampleRate);
-  const meter = new LoudnessMeter(sampleRate);
+  const level = createLeveller(sampleRate);
   const fadeSamples = Math.round(CROSSFADE_SEC * sampleRate);
   let overlap: Float32Array = new Float32Array(fadeSamples);
   let [start, written] = [0, 0];
   for (const end of windowEnds(order.milestones, frames, sampleRate / samplesPerFrame)) {
-    const first = Math.max(0, start - contextFrames);
-    const raw = yield* vocode(from + first, from + Math.min(frames, end + contextFrames));
-    const [head, tail] = [(start - first) * samplesPerFrame, (end - first) * samplesPerFrame];
-    meter.add(raw.subarray(head, tail));
-    const even = amplify(raw, Math.min(MAX_GAIN_DB, TARGET_LUFS - meter.lufs() || 0), sampleRate);
-    const samples = even.subarray(head, tail);
+    // The edges of a window are noise, at times a hundred times full scale, and must not reach the leveller.
+    const first = Math.max(0, from + start - contextFrames);
+    const raw = yield* vocode(first, Math.min(to, from + end + contextFrames));
+    const head = (from + start - first) * samplesPerFrame;
+    const length = (end - start) * samplesPerFrame;
+    const even = level(raw.subarray(head, head + length + fadeSamples));
+    const samples = even.subarray(0, length);
     crossfade(samples, overlap);
-    overlap = even.subarray(tail, tail + fadeSamples);
+    overlap = even.subarray(length);
     start = end;
     if (end < frames) {
       const mp3 = encoder.encode([samples]).slice();

@@ -10,7 +10,7 @@ import type { Casting } from '../voices/castings';
 import { PAUSE_SEC, speechSeconds } from './pacing';
 
 /** Part of every URL. Raise it with any change to how a text is planned, pronounced or encoded. */
-const RECIPE_VERSION = 1;
+const RECIPE_VERSION = 2;
 
 /** Chromium hands a download to its decoder only in whole blocks of this size. */
 export const BLOCK_BYTES = 32 * 1024;
@@ -22,7 +22,11 @@ const MIN_TAG_BYTES = 64;
 /** Kokoro takes 510 symbols, and hurries well before that. */
 const MAX_PHRASE_SYMBOLS = 300;
 
-const DIALECTS: Record<Language, string> = { en: 'en-us', es: 'es', fr: 'fr', de: 'de', it: 'it' };
+/** The espeak voice that a model was trained on, where it is not the language's plain one. */
+const DIALECTS: Record<Casting['engine'], Partial<Record<Language, string>>> = {
+  piper: {},
+  kokoro: { en: 'en-us' },
+};
 
 export interface Recipe {
   text: SpokenText;
@@ -74,7 +78,7 @@ export async function planOf({ text, lang, casting }: Recipe): Promise<Plan> {
   let audioBytes = 0;
   for (const [index, line] of script.entries()) {
     starts.push(secondsOfBytes(audioBytes));
-    const sentence = phonemize(spokenForm(line.text, lang, text.say), DIALECTS[lang]);
+    const sentence = phonemize(spokenForm(line.text, lang, text.say), DIALECTS[casting.engine][lang] ?? lang);
     if (!/\p{L}/u.test(sentence)) continue;
     const next = script[index + 1];
     const ending =

@@ -1,4 +1,5 @@
 import type { Language } from '@city-stories/contract';
+import type { SpokenText } from '../types';
 
 export const VOICE_IDS = ['standard', 'cinnamon', 'harbour', 'meadow', 'lantern', 'velvet'] as const;
 export type VoiceId = (typeof VOICE_IDS)[number];
@@ -49,7 +50,7 @@ export const PORTRAITS: Record<Language, Record<VoiceId, Portrait>> = {
 };
 
 /** What every voice says in its free preview. */
-export const PREVIEWS: Record<Language, { title: string; body: string }> = {
+const PREVIEWS: Record<Language, { title: string; body: string }> = {
   en: {
     title: 'Every city has a story',
     body: 'Walk with me, and I will tell you what these streets remember.',
@@ -71,3 +72,5 @@ export const PREVIEWS: Record<Language, { title: string; body: string }> = {
     body: 'Vieni con me e ti racconterò che cosa ricordano queste strade.',
   },
 };
+
+export const previewText = (lang: Language): SpokenText => ({ ...PREVIEWS[lang], say: {} });
