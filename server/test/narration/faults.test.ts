@@ -42,6 +42,7 @@ beforeAll(async () => {
 });
 afterEach(async () => {
   disk.isFull = false;
+  vi.unstubAllEnvs();
   await server.close();
 });
 
@@ -132,4 +133,15 @@ test('with no model there are no voices and no URLs, and no engine is started', 
   expect(await (await fetch(`${server.origin}/voices`)).json()).toEqual({ voices: [] });
   expect(server.narration.audioUrls('a', 'en', TEXT, true)).toEqual({});
   expect(enginePids()).toEqual([]);
+});
+
+test('the speech runtime starts no telemetry, which would leave a device id in the cache folder', async () => {
+  const home = newFolder();
+  // It also holds back where it sees a CI variable.
+  for (const [name, value] of Object.entries({ HOME: home, XDG_CACHE_HOME: home, CI: undefined }))
+    vi.stubEnv(name, value);
+  server = await startNarration({ modelDir });
+  await download(server.publish('private', story('Private', 0)));
+  expect(readdirSync(home)).toEqual([]);
+  rmSync(home, { recursive: true });
 });

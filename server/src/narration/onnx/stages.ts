@@ -1,6 +1,9 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { cutModel, type Model } from './graph';
 
+// The runtime reports to its makers unless this is set before its first session.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 export type Tensors = Record<string, Tensor>;
 
 /** Work that stops at each `yield`, so that something more urgent can go first. */
