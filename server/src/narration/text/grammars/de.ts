@@ -10,9 +10,9 @@ const governedBy = (prepositions: string) =>
   new RegExp(`(^|\\P{L})(${prepositions}) (${TITLE} ){0,2}$`, 'iu');
 const [AFTER_DATIVE, AFTER_ACCUSATIVE] = [governedBy(DATIVE), governedBy(ACCUSATIVE)];
 /** Names whose final s is no genitive. */
-const ENDS_IN_S = /[aeioun]s$/;
+const ENDS_IN_S = /([aeiou]|[eo]n|^Han)s$/;
 const GENITIVES =
-  /^(Johann|Christian|Napoleon|Maximilian|Stephan|Iwan|Urban|Sven|Haakon|Hassan|Süleyman|Osman|Otto|Pedro|Cosimo|Rama|Katharina|Maria|Isabella|Mustafa|Leo|João|Afonso)s$/;
+  /^(Napoleon|Sven|Haakon|Otto|Pedro|Cosimo|Rama|Katharina|Maria|Isabella|Mustafa|Leo|João|Afonso)s$/;
 
 function regnal(name: string, number: number, before: string): string {
   const isGenitive = name.endsWith('s') && (!ENDS_IN_S.test(name) || GENITIVES.test(name));
@@ -70,6 +70,7 @@ export const german: Grammar = {
     rule(`(${ROMAN})\\.(?= (?:Jahrhundert|Bezirk|Dynastie|Olympi))`, ([, numeral], around) =>
       ordinal(romanValue(numeral), around),
     ),
+    rule(`(\\p{L}+)-(${ROMAN})\\.-(\\p{L}+)`, '$1 $2 $3'),
     monarchs(regnal, '\\.?'),
     rule(/([1-9]\d{0,2})\.(?= \S|[,–])/, ([, value], around) => ordinal(Number(value), around)),
     rule(/(\d{1,3}0)(ern?)/, ([, value, ending]) => year(Number(value)) + ending),
