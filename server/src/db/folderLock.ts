@@ -1,5 +1,6 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
+// Pinned to 1.5: version 1.6 crashes Node 20 on import.
 import { tryLock } from 'fs-native-extensions';
 import { OperatorError } from '../core/errors';
 

@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -68,7 +68,7 @@ export async function buildApp(services: Services): Promise<Api> {
   const { settings, log, narration } = services;
   const api = Fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     // Only a route that asks for its own level gets a logger of its own.
     childLoggerFactory: (logger, _bindings, options) => (options.level ? logger.child({}, options) : logger),
     trustProxy: settings.TRUST_PROXY,
