@@ -61,6 +61,16 @@ editor
   .description('take it down for everyone; "restore" undoes this')
   .action(async (chapter) => (await editorCommands()).decide('remove', chapter, serverUrl()));
 
+program
+  .command('backup <file>')
+  .description('save the database to one file; a running embedded one needs EDITOR_SECRET')
+  .action(async (file) => (await import('./commands/backup')).backUp(file));
+
+program
+  .command('restore <file>')
+  .description('load a backup, in place of the embedded database or into an empty PostgreSQL one')
+  .action(async (file) => (await import('./commands/backup')).restore(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

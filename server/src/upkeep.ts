@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@city-stories/contract';
+import { snapshotIfDue } from './backup/snapshots';
 import { onboardingChapters } from './catalogue/firstStory';
 import { HOUR_MS, MINUTE_MS, shiftDate, utcDate } from './core/dates';
 import type { Services } from './services';
@@ -20,6 +21,9 @@ export function scheduleUpkeep(services: Services): void {
     await limits.sweep();
     await database.engine.tidy();
   });
+  if (!settings.DATABASE_URL) {
+    chores.every(5 * MINUTE_MS, 'save a snapshot', () => snapshotIfDue(database.db, settings.DATA_DIR));
+  }
   if (settings.RENDER_AHEAD) {
     const chore = ['render ahead', () => renderAhead(services)] as const;
     chores.run(...chore);

@@ -14,7 +14,7 @@ function describeError(thrown: unknown) {
 }
 
 /** Logs go to stderr, and name a request by its route alone: no URL, address, header or body. */
-export function createLog(level: string): Log {
+export function createLog(level: string, destination: pino.DestinationStream = process.stderr): Log {
   const serializers = {
     err: describeError,
     req: (request: { method?: string; routeOptions?: { url?: string } }) => ({
@@ -23,5 +23,5 @@ export function createLog(level: string): Log {
     }),
     res: (reply: { statusCode?: number }) => ({ status: reply.statusCode }),
   };
-  return pino({ level, base: null, serializers, timestamp: pino.stdTimeFunctions.isoTime }, process.stderr);
+  return pino({ level, base: null, serializers, timestamp: pino.stdTimeFunctions.isoTime }, destination);
 }

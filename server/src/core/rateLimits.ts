@@ -3,7 +3,7 @@ import { lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../db/database';
+import { isDiskFull, type Db } from '../db/database';
 import { rateCounters } from '../db/schema';
 import { HOUR_MS, MINUTE_MS } from './dates';
 import { Refusal } from './errors';
@@ -55,7 +55,13 @@ export class RateLimits {
     const key = createHmac('sha256', this.secret).update(`${name}:${who}`).digest('base64url');
     let until = this.blockedUntil.get(key) ?? 0;
     if (until <= now) {
-      const { used, resetsAt } = await this.count(key, new Date(now), new Date(now + windowMs));
+      const { used, resetsAt } = await this.count(key, new Date(now), new Date(now + windowMs)).catch(
+        (error: unknown) => {
+          // On a full disk reads go on uncounted, and writes fail by themselves.
+          if (isDiskFull(error)) return { used: 0, resetsAt: new Date(now) };
+          throw error;
+        },
+      );
       if (used <= max * this.factor) return;
       this.blockedUntil.set(key, (until = resetsAt.getTime()));
     }

@@ -22,10 +22,14 @@ const DEADLOCK_RETRIES = 3;
 
 export const errorCodeOf = (error: unknown) => (withoutQuery(error) as { code?: string } | undefined)?.code;
 
+/** From the system, from PostgreSQL, and the read-only state that the embedded database takes. */
+export const isDiskFull = (error: unknown) =>
+  ['ENOSPC', 'EDQUOT', '53100', '25006'].includes(errorCodeOf(error) ?? '');
+
 export async function openEngine(settings: Settings, log: Log): Promise<Engine> {
   return settings.DATABASE_URL
     ? (await import('./postgres')).openPostgres(settings.DATABASE_URL, log)
-    : (await import('./embedded')).openEmbedded(settings.DATA_DIR);
+    : (await import('./embedded')).openEmbedded(settings.DATA_DIR, log);
 }
 
 /** Holds other servers off the named work until the transaction ends. */

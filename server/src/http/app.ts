@@ -10,6 +10,7 @@ import {
 import { z } from 'zod';
 import { version } from '../../../package.json';
 import { accountRoutes } from '../accounts/routes';
+import { backupRoutes } from '../backup/routes';
 import { billingRoutes } from '../billing/routes';
 import { catalogueRoutes } from '../catalogue/routes';
 import { Refusal } from '../core/errors';
@@ -26,6 +27,7 @@ import { MAX_BODY_BYTES, sendError } from './errorReplies';
 
 const FEATURES = [
   accountRoutes,
+  backupRoutes,
   billingRoutes,
   catalogueRoutes,
   dailyRoutes,

@@ -3,11 +3,10 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../core/errors';
 import { withoutQuery } from '../core/log';
-import { errorCodeOf } from '../db/database';
+import { errorCodeOf, isDiskFull } from '../db/database';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 
-const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
 const FOREIGN_KEY_VIOLATION = '23503';
 const RETRY_SEC = 5;
 
@@ -49,7 +48,7 @@ function refusalOfRequest({ validation, validationContext, statusCode, code }: F
 }
 
 function refusalOfFault(error: Error): Refusal {
-  if (DISK_FULL.includes(errorCodeOf(error) ?? '')) {
+  if (isDiskFull(error)) {
     return new Refusal('storage_full', "The server's disk is full, so nothing was saved.", RETRY_SEC);
   }
   if (isDatabaseDown(error)) {

@@ -1,5 +1,6 @@
 import { distanceM, LANGUAGES, type Language } from '@city-stories/contract';
 import { francAll } from 'franc-min';
+import { isCountryCode } from '../catalogue/countries';
 import { passagesOf, wordsOf, type Passage } from './passages';
 import type { Mistake, ReadSeed } from './read';
 
@@ -58,6 +59,8 @@ export function checkCity({ seed: { facts, text }, blame }: ReadSeed): Mistake[]
         mistakes.push(blame(lang, ['quiz', index], 'repeats an option'));
     });
   }
+  if (!isCountryCode(facts.country))
+    mistakes.push(blame('city', ['country'], 'is not the code of a country'));
   for (const [key, landmark] of Object.entries(facts.landmarks)) {
     const metres = distanceM(facts, landmark);
     if (metres > MAX_LANDMARK_DISTANCE_M) {

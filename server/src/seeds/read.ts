@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LANGUAGES, type Language } from '@city-stories/contract';
-import { isMap, isNode, isScalar, isSeq, LineCounter, parseDocument } from 'yaml';
+import { isMap, isNode, isScalar, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
 import { factsFile, seedId, textFile, type CitySeed } from './format';
 
@@ -70,7 +70,15 @@ function readFile<T>(file: string, format: z.ZodType<T>, mistakes: Mistake[]): T
     mistakes.push({ file, line: lineAt(syntax.pos[0]), cause });
     return;
   }
-  const content: unknown = document.toJS();
+  let content: unknown;
+  try {
+    content = document.toJS({ maxAliasCount: 0 });
+  } catch {
+    let offset = 0;
+    visit(document, { Alias: (_key, alias) => ((offset = alias.range?.[0] ?? 0), visit.BREAK) });
+    mistakes.push({ file, line: lineAt(offset), cause: 'a value that starts with * must be quoted' });
+    return;
+  }
   if (JSON.stringify(content).includes('\uFFFD')) {
     mistakes.push({ file, line: 1, cause: 'this file is not UTF-8; save it again as UTF-8' });
     return;
