@@ -3,6 +3,7 @@ import { LANGUAGES, scriptOf } from '@city-stories/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { PACKAGE_ROOT } from '../../src/core/paths';
+import { loadPhonemizer } from '../../src/narration/text/phonemes';
 import { spokenForm } from '../../src/narration/text/spoken';
 import { listCityIds, readCity } from '../../src/seeds/read';
 import { SPOKEN_FORMS } from './spokenForms';
@@ -44,6 +45,14 @@ describe.each(LANGUAGES)('spoken forms in %s', (lang) => {
     });
     fc.assert(property, { seed: 7, numRuns: 2000 });
   });
+});
+
+test('French words that eSpeak would read as English are spoken in French', async () => {
+  const phonemes = (await loadPhonemizer())(
+    spokenForm('dos, vécut, rythme, Carthage, d’aujourd’hui.', 'fr'),
+    'fr',
+  );
+  expect(phonemes.replace(/[_ˈˌː]/g, '')).toBe('do, veky, ʁitm, kaʁtaʒ, doʒuʁdyi.');
 });
 
 describe('respellings', () => {

@@ -27,6 +27,17 @@ export const french: Grammar = {
     rule(/Dr\.?(?= \p{Lu})/u, 'docteur'),
     rule(/St(e?)\.?(?=[ -]\p{Lu})/u, 'Saint$1'),
     rule(/[Nn][°º] ?(\d+)/, 'numéro $1'),
+    // eSpeak takes these for English words.
+    ...abbreviations({
+      dos: 'dô',
+      vécut: 'vécu',
+      survécut: 'survécu',
+      luth: 'lute',
+      Élisabeth: 'Élisabette',
+    }),
+    rule(/(?<=(?:d|qu)')aujourd'hui/, 'aujourdui'),
+    rule(/([Rr])ythm(\p{L}+)/u, '$1itm$2'),
+    rule(/([Cc])arthag(\p{L}+)/u, '$1artag$2'),
     rule(/[I1]er/, 'premier'),
     rule(/[I1](?:re|ère)/, 'première'),
     rule(`(?!Ie|Xe[^ ,.])(${ROMAN}|[1-9]\\d{0,3})(?:e|ème)`, ([, numeral]) => toOrdinal(valueOf(numeral))),
