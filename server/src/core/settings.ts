@@ -1,5 +1,6 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 import { PACKAGE_ROOT } from './paths';
@@ -18,6 +19,8 @@ const whole = (least: number, most: number) =>
     .max(most);
 const webUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const list = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const isNetwork = (text: string) => ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
 
 const userCache = process.env.XDG_CACHE_HOME || join(homedir(), '.cache');
 
@@ -45,7 +48,9 @@ const environment = z.object({
     .string()
     .regex(/^[!-~]{16,200}$/, 'must be 16 to 200 ASCII characters with no spaces')
     .optional(),
-  TRUST_PROXY: list.optional(),
+  TRUST_PROXY: list
+    .pipe(z.array(z.string().refine(isNetwork, 'must be addresses or ranges, such as 127.0.0.1,10.0.0.0/8')))
+    .optional(),
   RATE_LIMIT_FACTOR: whole(1, 100_000).default(1),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
   APP_STORE_URL: webUrl.optional(),

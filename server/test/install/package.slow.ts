@@ -51,7 +51,8 @@ test.for([
   const folder = join(site.folder, name);
   mkdirSync(folder);
   writeFileSync(join(folder, 'package.json'), '{}');
-  await run(folder, 'npm', 'install', await source());
+  // As docs/deployment.md says: this package's own .npmrc does not reach those who install it.
+  await run(folder, 'npm', 'install', '--onnxruntime-node-install=skip', await source());
 
   const command = [join(folder, 'node_modules/.bin/city-stories')];
   expect((await runCommand(['--version'], {}, command)).output.trim()).toBe(version);
