@@ -16,7 +16,9 @@ const yearsOf = (text: string) =>
 
 const paragraphsOf = (text: string) => text.split('\n\n');
 
-/** Local words pull a score down, so only a clear lead for another language counts. */
+/** The likeliest language scores 1, and its neighbours up to 0.97. Local words sway a short paragraph more. */
+const LEAST_SCORE = { passage: 0.98, paragraph: 0.85 };
+
 function isInAnotherLanguage(text: string, lang: Language, threshold: number): boolean {
   const scores = francAll(text, { only: Object.values(ISO_639_3) });
   return (scores.find(([code]) => code === ISO_639_3[lang])?.[1] ?? 0) < threshold;
@@ -39,8 +41,9 @@ function* faultsOf({ text, form }: Passage, lang: Language, english: string): Ge
     yield `has the years ${yearsOf(text)}, but the English text has ${yearsOf(english)}`;
   }
   const strays = (paragraph: string) =>
-    wordsOf(paragraph).length >= 25 && isInAnotherLanguage(paragraph, lang, 0.7);
-  if (isInAnotherLanguage(text, lang, 0.88) || paragraphs.some(strays)) yield `does not read as ${lang}`;
+    wordsOf(paragraph).length >= 25 && isInAnotherLanguage(paragraph, lang, LEAST_SCORE.paragraph);
+  if (isInAnotherLanguage(text, lang, LEAST_SCORE.passage) || paragraphs.some(strays))
+    yield `does not read as ${lang}`;
 }
 
 /** Holds one well-formed city to the writing standard in docs/seeds.md. */

@@ -22,6 +22,9 @@ export interface ReadSeed {
   blame: Blame;
 }
 
+const PLAIN_SYNTAX_ERRORS = ['TAB_AS_INDENT', 'DUPLICATE_KEY', 'MULTIPLE_DOCS'];
+const QUOTING_HINT = ' (a value with ": " in it, or a quotation mark first, must be quoted)';
+
 export const describeMistake = ({ file, line, cause }: Mistake) => `${file}:${line}: ${cause}`;
 
 export function listCityIds(citiesDir: string): string[] {
@@ -33,8 +36,13 @@ export function listCityIds(citiesDir: string): string[] {
 
 function parseYaml(file: string) {
   const lineCounter = new LineCounter();
+  // YAML takes neither a lone CR nor the no-break space that pasting leaves after a key.
+  const source = new TextDecoder()
+    .decode(readFileSync(file))
+    .replace(/\r\n?/g, '\n')
+    .replace(/(?<=^ *[\w-]+:)\u00A0/gm, ' ');
   // The failsafe schema reads every scalar as text, so NO and 1755 stay as they were typed.
-  const document = parseDocument(new TextDecoder().decode(readFileSync(file)), {
+  const document = parseDocument(source, {
     schema: 'failsafe',
     lineCounter,
     prettyErrors: false,
@@ -66,8 +74,12 @@ function readFile<T>(file: string, format: z.ZodType<T>, mistakes: Mistake[]): T
   const { document, lineAt } = parseYaml(file);
   const [syntax] = document.errors;
   if (syntax) {
-    const cause = `${syntax.message} (a value with ": " in it, or a quotation mark first, must be quoted)`;
-    mistakes.push({ file, line: lineAt(syntax.pos[0]), cause });
+    const hint = PLAIN_SYNTAX_ERRORS.includes(syntax.code) ? '' : QUOTING_HINT;
+    mistakes.push({ file, line: lineAt(syntax.pos[0]), cause: syntax.message + hint });
+    return;
+  }
+  if (!isMap(document.contents)) {
+    mistakes.push({ file, line: 1, cause: 'this file holds no "key: value" lines' });
     return;
   }
   let content: unknown;
