@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
@@ -119,7 +120,7 @@ test('the quota holds across servers, and each town is written once and shows on
 });
 
 test(
-  'listeners on both servers get one render, and an altered URL gets nothing',
+  'listeners on both servers get the same bytes and leave one file, and an altered URL gets nothing',
   { timeout: 300_000 },
   async () => {
     const url = (await clientOf(servers[0].url).get('/cities/rome?lang=de')).landmarkStories[0].audio.de
@@ -127,9 +128,11 @@ test(
     const [fromA, fromB] = await Promise.all(
       servers.map(async (server) => Buffer.from(await (await fetch(server.url + url)).arrayBuffer())),
     );
-    // No two renders give the same bytes.
     expect(fromA.length).toBeGreaterThan(50_000);
     expect(fromA.equals(fromB)).toBe(true);
+    const files = () =>
+      readdirSync(env.AUDIO_DIR, { recursive: true }).filter((file) => file.endsWith('.mp3'));
+    await soon(() => expect(files()).toHaveLength(1));
     expect((await fetch(servers[1].url + url.replace('lang=de', 'lang=fr'))).status).toBe(403);
   },
 );
