@@ -1,0 +1,1 @@
+export { DrawnAroundMap as AroundMap, DrawnCityMap as CityMap } from './DrawnMap';
