@@ -1,0 +1,2 @@
+// Stands in for CSS imports, which only Metro can compile.
+export {};
