@@ -35,7 +35,7 @@ export function WelcomeScreen() {
         </View>
       }
     >
-      <View className="h-40 overflow-hidden rounded-card">
+      <View className="h-52 overflow-hidden rounded-card">
         <CityScene cityId="welcome" scene={COVER} />
       </View>
       <PageTitle title={t('welcome.title')} />

@@ -46,8 +46,8 @@ function Skip({ seconds, disabled }: { seconds: number; disabled: boolean }) {
       disabled={disabled}
       onPress={() => player.skip(seconds)}
     >
-      <Icon name={seconds < 0 ? 'rotate-ccw' : 'rotate-cw'} size={34} colour="on-live" />
-      <Type variant="small" tone="on-live" allowFontScaling={false} className="absolute">
+      <Icon name={seconds < 0 ? 'rotate-ccw' : 'rotate-cw'} size={22} colour="on-live" />
+      <Type variant="small" tone="on-live" allowFontScaling={false}>
         {SKIP_SEC}
       </Type>
     </Control>

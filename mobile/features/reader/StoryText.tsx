@@ -37,7 +37,7 @@ export function StoryText({ city, chapter, detail }: Story & { detail?: CityDeta
   return (
     <ScrollView ref={scrollView} testID="story-scroll" {...scrollProps}>
       <View className="gap-3 px-5 pb-5">
-        <Poster city={city} className="mb-2 h-44 rounded-card" />
+        <Poster city={city} className="mb-2 h-52 rounded-card" />
         <Type variant="label" tone="link" testID="story-kind">
           {t(`kinds.${chapter.kind}`)}
           {chapter.source === 'ai' ? ` · ${t('city.aiWritten')}` : ''}

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANTS = {
   screen: 'font-serif text-screen',
@@ -46,10 +46,13 @@ export function Type({ variant = 'body', tone = 'print', className = '', ...prop
   );
 }
 
+/** Cormorant's default 1 reads as an I. */
+const LINING_FIGURES: TextStyle = { fontVariant: ['lining-nums'] };
+
 /** A heading from the interface's own strings, in which `*word*` is set in italics. */
 export function Headline({ children, variant = 'screen', ...props }: TypeProps & { children: string }) {
   return (
-    <Type variant={variant} role="heading" {...props}>
+    <Type variant={variant} role="heading" style={LINING_FIGURES} {...props}>
       {children.split('*').map((part, index) => (
         <Text key={index} className={index % 2 ? 'font-flourish' : undefined}>
           {part}
