@@ -32,6 +32,8 @@ async function credentials(): Promise<Credentials | undefined> {
 
 async function openSession(data: SessionRequest): Promise<Credentials> {
   const { token, deviceSecret } = await send<Session>({ method: 'POST', url: '/auth/anonymous', data });
+  // A portal's empty or JSON answer must not overwrite the only key to the account.
+  if (!token || !deviceSecret) throw new Failure('offline');
   await secrets
     .write(KEY, JSON.stringify({ token, deviceSecret }))
     .catch(() => Promise.reject(new Failure('keychain')));
