@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
   '@?react-native',
   '@?expo',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   '@shopify',
