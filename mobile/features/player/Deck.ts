@@ -89,8 +89,7 @@ export class Deck {
       return;
     }
     if (motion === 'failed') return this.emit({ type: 'failed' });
-    if (this.landingSec !== undefined && Math.abs(positionSec - this.landingSec) > this.landingWindowSec())
-      return;
+    if (!this.hasLanded(positionSec)) return;
     this.landingSec = undefined;
 
     const [wasPlaying, from, now] = [this.wantsPlay, this.last, Date.now()];
@@ -126,8 +125,11 @@ export class Deck {
   }
 
   /** A busy phone may play on for a while before the first report from the new position is read. */
-  private landingWindowSec(): number {
-    return LANDING_WINDOW_SEC + (this.wantsPlay ? ((Date.now() - this.last.at) / 1000) * this.rate : 0);
+  private hasLanded(positionSec: number): boolean {
+    if (this.landingSec === undefined) return true;
+    const pastSec = positionSec - this.landingSec;
+    const playableSec = this.wantsPlay ? ((Date.now() - this.last.at) / 1000) * this.rate : 0;
+    return pastSec >= -LANDING_WINDOW_SEC && pastSec <= LANDING_WINDOW_SEC + playableSec;
   }
 
   private watchForSilence(): void {

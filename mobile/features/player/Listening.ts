@@ -3,7 +3,8 @@ import { FINISHED_AT, shareHeard, withSpan, type Span } from './heard';
 import { sentenceAt } from './position';
 import type { PlayerWorld, Recording } from './types';
 
-const SAVE_EVERY_MS = 4000;
+/** In seconds of audio, so that a killed app loses as little at any speed. */
+const SAVE_EVERY_SEC = 4;
 const TRACK_POLL_MS = 2000;
 
 /** One recording in the player: its timings, the place in it, and how much of it has been heard. */
@@ -12,10 +13,13 @@ export class Listening {
   positionSec = 0;
   /** Stands in for the timings until they arrive. */
   private cuedSentence = 0;
+  private cuedDurationSec = 0;
   private engineDurationSec = 0;
   private heard: Span[];
   private isUnsaved = false;
-  private savedAt = Date.now();
+  private savedSec = 0;
+  /** When the place that this listening last read or wrote was reached. */
+  private knownAt: number;
   private trackAskedAt = -Infinity;
 
   constructor(
@@ -24,11 +28,22 @@ export class Listening {
   ) {
     this.track = recording.track;
     this.heard = world.recall(recording.chapterId).heard;
+    this.knownAt = this.storedAt;
+  }
+
+  private get storedAt(): number {
+    return this.world.recall(this.recording.chapterId).place?.at ?? 0;
+  }
+
+  /** Whether a newer place has arrived from another device. */
+  get isOvertaken(): boolean {
+    return this.storedAt > this.knownAt;
   }
 
   /** The server's length comes first: a stream that is cut short reports a shorter one. */
   get durationSec(): number {
-    return this.track?.durationSec || this.engineDurationSec || this.recording.estimatedSec;
+    const knownSec = this.track?.durationSec || this.cuedDurationSec;
+    return knownSec || Math.max(this.engineDurationSec, this.recording.estimatedSec);
   }
 
   get sentence(): number {
@@ -47,30 +62,30 @@ export class Listening {
   }
 
   /** Sets the position without it counting as the user's place. */
-  cue(positionSec: number, sentence = 0): void {
-    this.positionSec = positionSec;
+  cue(positionSec: number, sentence = 0, durationSec = 0): void {
+    this.positionSec = this.savedSec = positionSec;
+    this.cuedDurationSec = durationSec;
     this.cuedSentence = sentence;
   }
 
   moveTo(positionSec: number, engineDurationSec = this.engineDurationSec): void {
     this.positionSec = positionSec;
-    this.engineDurationSec = engineDurationSec;
+    // A stream of unknown length reports NaN or Infinity.
+    if (Number.isFinite(engineDurationSec)) this.engineDurationSec = engineDurationSec;
     this.isUnsaved = true;
   }
 
   /** Counts the audio from `fromSec` to the position as heard. */
   hearFrom(fromSec: number): void {
-    this.heard = withSpan(this.heard, [
-      fromSec / this.durationSec,
-      Math.min(1, this.positionSec / this.durationSec),
-    ]);
+    const shareAt = (sec: number) => Math.min(1, sec / this.durationSec);
+    this.heard = withSpan(this.heard, [shareAt(fromSec), shareAt(this.positionSec)]);
     if (shareHeard(this.heard) >= FINISHED_AT) {
       this.save();
       // Counting starts again, so that a chapter heard long ago has to be heard anew to carry a streak.
       this.heard = [];
       this.isUnsaved = true;
       this.world.finish(this.recording.chapterId);
-    } else if (Date.now() - this.savedAt >= SAVE_EVERY_MS) this.save();
+    } else if (Math.abs(this.positionSec - this.savedSec) >= SAVE_EVERY_SEC) this.save();
   }
 
   /** Only a place that the user reached is saved, never that of a recording still loading. */
@@ -80,11 +95,14 @@ export class Listening {
     const { chapterId, lang, voiceId } = recording;
     const listenedSec = shareHeard(heard) * durationSec;
     this.isUnsaved = false;
-    this.savedAt = Date.now();
+    this.savedSec = positionSec;
+    // Always later than the stored place, or a tie or another phone's fast clock would win the merge.
+    const at = Math.max(Date.now(), this.storedAt + 1);
     this.world.remember(
       chapterId,
-      { lang, voiceId, sentence, positionSec, durationSec, listenedSec, at: this.savedAt },
+      { lang, voiceId, sentence, positionSec, durationSec, listenedSec, at },
       heard,
     );
+    this.knownAt = this.storedAt;
   }
 }

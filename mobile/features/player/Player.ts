@@ -46,6 +46,7 @@ export class Player {
       chapterId !== this.state.chapterId ||
       !listening ||
       !this.isOnDeck ||
+      (!this.isSounding() && listening.isOvertaken) ||
       (sentence !== undefined && !track)
     ) {
       const pending = chapterId === this.state.chapterId ? this.pendingStart : undefined;
@@ -85,6 +86,7 @@ export class Player {
     this.pausedAt = Date.now();
     this.pendingStart = undefined;
     if (this.isOnDeck) this.deck.seek(listening.positionSec);
+    else if (!listening.track) void this.saveWithSentence(listening);
     this.update();
   }
 
@@ -141,6 +143,15 @@ export class Player {
 
   private isSounding(): boolean {
     return this.state.status === 'playing' || this.state.status === 'loading';
+  }
+
+  /** A cued chapter has no timings yet, so after a seek its sentence is still the old one. */
+  private async saveWithSentence(listening: Listening): Promise<void> {
+    const track = await listening.fetchTrack().catch(() => undefined);
+    if (!track || listening !== this.listening) return;
+    listening.moveTo(listening.positionSec);
+    listening.save();
+    this.update();
   }
 
   private leave(): void {
@@ -203,6 +214,7 @@ export class Player {
       listening.cue(
         track ? resumePoint(place, recording, track, Date.now()) : place.positionSec,
         place.sentence,
+        place.durationSec,
       );
     }
   }
@@ -214,6 +226,7 @@ export class Player {
         this.stopPreview();
     } else if (event.type === 'playedOutside') {
       if (this.state.chapterId && !this.isSounding()) this.play(this.state.chapterId);
+      else if (!this.isOnDeck) this.deck.pause();
     } else if (!listening) return;
     else if (event.type === 'moved') this.advance(listening, event);
     else if (event.type === 'ended') void this.end(listening);
@@ -227,7 +240,10 @@ export class Player {
     { positionSec, durationSec, playedFromSec }: DeckEvent & { type: 'moved' },
   ) {
     listening.moveTo(positionSec, durationSec);
-    if (playedFromSec === undefined) return this.update();
+    if (playedFromSec === undefined) {
+      listening.save();
+      return this.update();
+    }
     listening.hearFrom(playedFromSec);
     listening.refreshTrack();
     this.update({ status: 'playing' });
@@ -238,7 +254,7 @@ export class Player {
   private async end(listening: Listening): Promise<void> {
     // Without timings, a stream that was cut short cannot be told from a whole one.
     const { opening } = this;
-    const track = listening.track ?? (await listening.fetchTrack().catch(() => undefined));
+    const track = await listening.fetchTrack().catch(() => listening.track);
     if (opening !== this.opening) return;
     if (!track || !isPlayedOut(listening)) return this.fail('stream_failed');
 

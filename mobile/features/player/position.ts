@@ -28,9 +28,11 @@ export function matchingSentence(from: ScriptLine[], sentence: number, to: Scrip
 
 /** The exact second if this is the same audio and the break was short; else the start of the sentence. */
 export function resumePoint(place: Place, { lang, voiceId }: Recording, track: Track, now: number): number {
-  const isSameAudio =
-    place.lang === lang && place.voiceId === voiceId && Math.abs(place.durationSec - track.durationSec) < 0.5;
+  const isSameVoice = place.lang === lang && place.voiceId === voiceId;
+  const isSameAudio = isSameVoice && Math.abs(place.durationSec - track.durationSec) < 0.5;
+  // A place that was saved before the timings arrived names no sentence.
+  const sentence = place.sentence || (isSameVoice ? sentenceAt(track, place.positionSec) : 0);
   return isSameAudio && now - place.at < REWIND_AFTER_MS
     ? place.positionSec
-    : startOfSentence(track, place.sentence);
+    : startOfSentence(track, sentence);
 }
