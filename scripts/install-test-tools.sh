@@ -5,7 +5,7 @@ set -euo pipefail
 has() { command -v "$1" >/dev/null; }
 
 missing=()
-has chromium || missing+=(chromium)
+has "${CHROMIUM:-chromium}" || missing+=(chromium)
 has ffmpeg || missing+=(ffmpeg)
 # Debian keeps PostgreSQL's server programs off the PATH.
 has initdb || compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || missing+=(postgresql)

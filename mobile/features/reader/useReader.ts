@@ -34,5 +34,5 @@ export function useReader(chapterId: string) {
     });
   }, [player, navigation, chapterId]);
 
-  return { ...story, barrier };
+  return { ...story, barrier } as const;
 }
