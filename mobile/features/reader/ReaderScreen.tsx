@@ -12,7 +12,7 @@ import { AudioBar } from '../player/AudioBar';
 import { useLocalize } from '../settings/useLanguage';
 import { ShareCardButton } from '../share/ShareCardButton';
 import { StoryText } from './StoryText';
-import { useReader } from './useReader';
+import { useReader, type Barrier } from './useReader';
 
 export function ReaderScreen({ route: { params } }: ScreenProps<'Story'>) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function ReaderScreen({ route: { params } }: ScreenProps<'Story'>) {
   const { city, chapter, detail, query, barrier } = useReader(params.chapterId);
 
   if (barrier || !city || !chapter) {
-    const reason = barrier ?? (query.currentData ? 'gone' : undefined);
+    const reason: Barrier | 'gone' | undefined = barrier ?? (query.currentData ? 'gone' : undefined);
     return (
       <Page back>
         {reason ? (

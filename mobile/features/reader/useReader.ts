@@ -9,12 +9,15 @@ import { useStory } from '../library/useStory';
 import { renderAhead } from '../player/playerWorld';
 import { isLandmarkStory } from '../progress/progressSlice';
 
+/** Why a story that exists is not shown. */
+export type Barrier = 'hidden' | 'locked';
+
 export function useReader(chapterId: string) {
   const navigation = useNavigation<NativeStackNavigationProp<StackParams, 'Story'>>();
   const { player, world } = useServices();
   const story = useStory(chapterId);
   const voiceId = useAppSelector(selectVoiceId);
-  const barrier = useAppSelector(({ account, progress }) => {
+  const barrier = useAppSelector(({ account, progress }): Barrier | undefined => {
     if (account.hiddenChapterIds.includes(chapterId)) return 'hidden';
     return isLandmarkStory(chapterId) && !progress.ledger.unlocked[chapterId] ? 'locked' : undefined;
   });

@@ -22,7 +22,7 @@ export function Poster({
       <CityScene cityId={city.id} scene={city.scene} />
       {children && (
         <View className="gap-1 px-5 pb-4 pt-12">
-          <LinearGradient colors={SHADE} locations={[0, 0.45, 1]} style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={SHADE} locations={[0, 0.32, 1]} style={StyleSheet.absoluteFill} />
           {children}
         </View>
       )}
