@@ -38,7 +38,7 @@ chapters:
     body: |
       You wish the waiter a wonderful morning, and he looks at you as if you had asked for a loan. Don't be hurt. That is malafollá, a dry, unprovoked grumpiness that Granada regards as part of its heritage. There is no malice in it. One explanation traces the word to the forges of Sacromonte, where an apprentice who worked the bellows badly spoiled the fire.
 
-      The accent is just as economical. The final S disappears, and the vowel before it opens wide, so that you hear a plural by the shape of the mouth. The city itself is worn down to Graná.
+      The accent is just as economical. Words shed their closing S and end on a gaping vowel instead, so that you hear a plural by the shape of the mouth. The city itself is worn down to Graná.
 
       Yet these same people can't stop adding a tender little ico to things. The highest praise is bonico, lovely. It is best delivered without the slightest smile.
 landmarks:

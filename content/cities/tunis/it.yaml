@@ -26,7 +26,7 @@ chapters:
 
       Tunisi li esportava in tutto il mondo ottomano. Oggi resta un pugno di maestri, e molti berretti vanno in Libia e in Africa occidentale. Chiedi, e ti mostreranno il cardo.
   legends:
-    title: Il re che non tornò a casa
+    title: Il crociato che scelse i gelsomini
     body: |
       Su Luigi IX di Francia la storia è chiarissima. Sbarcò a Cartagine con un esercito crociato nel 1270, si ammalò nel caldo d’agosto e morì. Poi lo fecero santo.
 
