@@ -13,7 +13,12 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no usable types
   presets: [require('nativewind/preset')],
   theme: {
-    colors: { transparent: 'transparent', ...mapValues(LIGHT, (_, role) => `var(--${role})`) },
+    // Tailwind's reset colours placeholders with gray-400, whose default is too faint.
+    colors: {
+      transparent: 'transparent',
+      gray: { 400: 'var(--quiet)' },
+      ...mapValues(LIGHT, (_, role) => `var(--${role})`),
+    },
     fontFamily: mapValues(FONTS, (family) => [family]),
     fontSize: mapValues(TYPE_SCALE, ([size, line]): [string, string] => [`${size}px`, `${line}px`]),
     borderRadius: mapValues(RADII, (radius) => `${radius}px`),
